@@ -1,0 +1,2 @@
+.background { fill: #000000; }
+.artwork { filter: grayscale(1); }
