@@ -15,6 +15,7 @@ const INTL_APIS_MISSING_IN_HERMES = [
 module.exports = defineConfig([
   globalIgnores(['dist', 'ios', 'android', 'coverage', '**/.expo']),
   expoConfig,
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
@@ -93,7 +94,11 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react*', '@react*', '@reduxjs/*', 'expo*'] },
+        {
+          patterns: [
+            { group: ['react*', '@react*', '@reduxjs/*', 'expo*'], allowTypeImports: true },
+          ],
+        },
       ],
     },
   },

@@ -1,3 +1,6 @@
+// Tests compare clock times and day boundaries with literal values.
+process.env.TZ = 'UTC';
+
 const ES_MODULE_PACKAGES = [
   'react-native',
   '@react-native',
@@ -17,11 +20,13 @@ const ES_MODULE_PACKAGES = [
 /** @param {'ios' | 'android'} platform */
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios';
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['/node_modules/', `\\.${otherPlatform}\\.test\\.`],
     modulePathIgnorePatterns: ['<rootDir>/dist/'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },

@@ -1,3 +1,4 @@
+import type { ActiveEgg } from './cook';
 import type { Unsubscribe } from './device';
 import type { SoundName } from './sound';
 
@@ -5,6 +6,8 @@ import type { SoundName } from './sound';
 export const ALARM_KINDS = ['finish', 'repeat', 'addIn', 'chime', 'test'] as const;
 
 export type AlarmKind = (typeof ALARM_KINDS)[number];
+
+export type Alarm = { id: string; kind: AlarmKind; fireAtMs: number; eggs: ActiveEgg[] };
 
 /** An alarm as passed to the system. All text is already translated. */
 export type AlarmRequest = {

@@ -21,6 +21,7 @@ export const altitudeSettingSchema = v.object({
 });
 
 export type AltitudeSetting = v.InferOutput<typeof altitudeSettingSchema>;
+export type AltitudeReading = Pick<AltitudeSetting, 'altitudeM' | 'source' | 'accuracyM'>;
 
 export type LocationFailure =
   | 'permissionDenied'

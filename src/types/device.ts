@@ -25,7 +25,7 @@ export type KeyValueStorage = {
 };
 
 export type AppLifecycle = {
-  /** A system prompt over the app counts as foreground; closing one reports `true` again. */
+  /** Closing a system prompt reports `true`. On Android, opening one reports `false`. */
   addForegroundListener(listener: (isForeground: boolean) => void): Unsubscribe;
 };
 

@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 import type { AdBanner } from './ad';
 import type { AlarmScheduler, CookStatusNotifier } from './alarm';
 import type { AltitudeLocator } from './altitude';
@@ -19,5 +21,6 @@ export type Services = {
   storage: KeyValueStorage;
   systemUi: SystemUi;
   createId(): string;
+  focusScreenReader(element: HostInstance): void;
   getDeviceLocale(): DeviceLocale;
 };
