@@ -1,0 +1,47 @@
+import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { useBottomPadding } from '../../libs/hooks/useBottomPadding';
+import { SCREEN_MARGIN, SPACING } from '../../libs/theme/layout';
+
+type ScrollScreenProps = {
+  /** Stays at thumb height while the content scrolls. */
+  footer?: ReactNode;
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+export function ScrollScreen({
+  footer,
+  scrollRef,
+  contentStyle,
+  children,
+}: ScrollScreenProps): ReactElement {
+  const paddingBottom = useBottomPadding();
+  return (
+    <View style={styles.screen}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.xs,
+  },
+  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
+});
