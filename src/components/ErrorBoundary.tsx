@@ -1,0 +1,17 @@
+import { Component } from 'react';
+import type { ReactNode } from 'react';
+
+type ErrorBoundaryProps = { fallback: ReactNode; children: ReactNode };
+type ErrorBoundaryState = { hasError: boolean };
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    return this.state.hasError ? this.props.fallback : this.props.children;
+  }
+}

@@ -1,0 +1,123 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DonenessSlider } from './DonenessSlider';
+import type { DonenessSliderProps } from './DonenessSlider';
+import { useFormatters } from '../../../libs/hooks/useFormatters';
+import { formatSpokenDuration } from '../../../libs/i18n/formatSpokenDuration';
+import { useServices } from '../../../libs/RuntimeContext';
+import { selectedEggRemoved, selectEggSetup } from '../../../libs/store/slices/eggSetupSlice';
+import { useAppDispatch, useAppSelector } from '../../../libs/store/storeHooks';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../../libs/theme/layout';
+import { BAR_MAX_FONT_SCALE } from '../../../libs/theme/typography';
+import { DONENESS_LEVELS, MIN_YOLK_TEMP_C, YOLK_TEMP_STEP_C } from '../../../types/egg';
+import { DONENESS_PRESETS_C, getDoneness } from '../../../utils/doneness';
+import { clamp, roundToStep } from '../../../utils/math';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+
+type DonenessControlProps = Omit<DonenessSliderProps, 'valueText'> & { cookSeconds: number };
+
+export function DonenessControl({
+  cookSeconds,
+  onDrag,
+  onCommit,
+  ...sliderProps
+}: DonenessControlProps): ReactElement {
+  const { yolkTempC, maxYolkTempC } = sliderProps;
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const dispatch = useAppDispatch();
+  const { specs, selectedIndex } = useAppSelector(selectEggSetup);
+  const doneness = getDoneness(yolkTempC);
+  const name = t(`doneness.${doneness}.name`);
+  const temperature = useFormatters().formatTemperature(yolkTempC);
+
+  /** The native sliders can report values between steps or above their limit. */
+  function reportChange(value: number, onChange: (yolkTempC: number) => void): void {
+    const newYolkTempC = clamp(roundToStep(value, YOLK_TEMP_STEP_C), MIN_YOLK_TEMP_C, maxYolkTempC);
+    if (getDoneness(newYolkTempC) !== doneness) haptics.playSelectionFeedback();
+    onChange(newYolkTempC);
+  }
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <View style={styles.summary}>
+          <Text variant="heading" role="heading" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+            {name}
+          </Text>
+          <Text
+            variant="label"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            style={styles.description}
+          >
+            {specs.length > 1
+              ? t('egg.numbered', { eggNumber: selectedIndex + 1 })
+              : t(`doneness.${doneness}.description`)}
+          </Text>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+            {temperature}
+          </Text>
+        </View>
+        {specs.length > 1 && (
+          <IconButton
+            icon={Trash2}
+            color="textSecondary"
+            label={t('setup.removeEgg', { eggNumber: selectedIndex + 1 })}
+            onPress={() => dispatch(selectedEggRemoved())}
+          />
+        )}
+      </View>
+      <DonenessSlider
+        {...sliderProps}
+        valueText={`${name}, ${temperature}, ${formatSpokenDuration(t, cookSeconds)}`}
+        onDrag={(value) => reportChange(value, onDrag)}
+        onCommit={(value) => reportChange(value, onCommit)}
+      />
+      <View style={styles.presets}>
+        {DONENESS_LEVELS.map((level) => (
+          <Touchable
+            key={level}
+            aria-selected={level === doneness}
+            onPress={() => reportChange(DONENESS_PRESETS_C[level], onCommit)}
+            style={styles.preset}
+          >
+            <Text
+              variant={level === doneness ? 'captionStrong' : 'caption'}
+              color={level === doneness ? 'onPrimaryContainer' : 'textSecondary'}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            >
+              {t(`doneness.${level}.name`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET_SIZE },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+  },
+  description: { flex: 1 },
+  presets: { flexDirection: 'row', marginTop: -SPACING.sm },
+  preset: {
+    flex: 1,
+    minHeight: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: SPACING.xs,
+  },
+});

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatDoneness, formatEggLabel } from '../../../libs/i18n/eggText';
+import { formatSpokenDuration } from '../../../libs/i18n/formatSpokenDuration';
+import { eggSelected, selectEggSetup } from '../../../libs/store/slices/eggSetupSlice';
+import { useAppDispatch, useAppSelector } from '../../../libs/store/storeHooks';
+import { createStylesHook } from '../../../libs/theme/createStylesHook';
+import { RADII, SPACING } from '../../../libs/theme/layout';
+import type { CookConditions, EggPlan } from '../../../types/egg';
+import { planEgg } from '../../../utils/cookTime';
+import { formatDuration } from '../../../utils/duration';
+import { EggThumbnail } from '../../illustrations/EggThumbnail';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+
+/** With more eggs than this, a tab has room only for the egg's number and time. */
+const MAX_NAMED_TAB_COUNT = 3;
+const MAX_FONT_SCALE = 1.15;
+
+type EggTabsProps = { selectedPlan: EggPlan; conditions: CookConditions };
+
+export function EggTabs({ selectedPlan, conditions }: EggTabsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { specs, selectedIndex } = useAppSelector(selectEggSetup);
+  if (specs.length === 1) return null;
+
+  const hasNames = specs.length <= MAX_NAMED_TAB_COUNT;
+  const plans = specs.map((spec, index) =>
+    index === selectedIndex ? selectedPlan : planEgg(spec, conditions),
+  );
+
+  return (
+    <View role="tablist" style={[styles.tabs, { gap: hasNames ? 6 : SPACING.xs }]}>
+      {plans.map(({ spec, cookSeconds }, index) => (
+        <Touchable
+          key={index}
+          role="tab"
+          aria-selected={index === selectedIndex}
+          aria-label={`${formatEggLabel(t, { eggNumber: index + 1, spec })}, ${formatSpokenDuration(t, cookSeconds)}`}
+          onPress={() => dispatch(eggSelected(index))}
+          style={[styles.tab, index === selectedIndex && styles.selectedTab]}
+        >
+          {hasNames && <EggThumbnail height={28} yolkTempC={spec.yolkTempC} />}
+          <View style={[styles.labels, !hasNames && styles.centredLabels]}>
+            <View style={styles.title}>
+              {!hasNames && <EggThumbnail height={22} yolkTempC={spec.yolkTempC} />}
+              <Text
+                variant="captionStrong"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.labels}
+              >
+                {hasNames ? `${index + 1} ${formatDoneness(t, spec)}` : index + 1}
+              </Text>
+            </View>
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {formatDuration(cookSeconds)}
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  tabs: { flexDirection: 'row' },
+  tab: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    minHeight: 52,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedTab: { borderWidth: 2, borderColor: colors.accent },
+  labels: { flexShrink: 1 },
+  centredLabels: { alignItems: 'center' },
+  title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+}));
