@@ -3,7 +3,7 @@ import {
   createFakeBillingModule,
   createStorePurchase,
   type FakeBillingBehaviour,
-} from '../../../test/fakes/createFakeBillingModule';
+} from '../../../dev/fakes/createFakeBillingModule';
 
 const OWNED = { status: 'owned', purchaseToken: 'token-1' };
 const PURCHASED = { status: 'purchased', purchaseToken: 'token-1' };

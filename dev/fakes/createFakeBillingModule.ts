@@ -1,6 +1,6 @@
-import { createEmitter } from './createEmitter';
-import { simulateLatency } from './simulateLatency';
 import type { BillingModule, StorePurchase } from '../../modules/yolkpeak-billing';
+import { createEmitter } from '../../test/fakes/createEmitter';
+import { simulateLatency } from '../../test/fakes/simulateLatency';
 
 const LISTED_PRODUCT_ID = 'app.yolkpeak.pro';
 
