@@ -24,6 +24,12 @@ async function elapseSeconds(page: Page, seconds: number): Promise<void> {
   }
 }
 
+/** The preview has no keyboard, so this leaves the height that one would leave. */
+async function shrinkViewport(page: Page, keyboardHeight: number): Promise<void> {
+  const [width, height] = await page.evaluate(() => [innerWidth, innerHeight]);
+  await page.setViewportSize({ width, height: height - keyboardHeight });
+}
+
 async function performStep(page: Page, t: TFunction, step: Step): Promise<void> {
   if (typeof step === 'string') {
     const text = t(step);
@@ -36,6 +42,7 @@ async function performStep(page: Page, t: TFunction, step: Step): Promise<void> 
   else if ('longPressText' in step) await longPress(getVisibleText(page, step.longPressText));
   else if ('swipeText' in step) await swipeLeft(getVisibleText(page, step.swipeText));
   else if ('elapseSeconds' in step) await elapseSeconds(page, step.elapseSeconds);
+  else if ('keyboardHeight' in step) await shrinkViewport(page, step.keyboardHeight);
   else await page.getByLabel(/back$/).filter({ visible: true }).click();
 }
 

@@ -10,6 +10,7 @@ export type Step =
   | { longPressText: string }
   | { swipeText: string }
   | { elapseSeconds: number }
+  | { keyboardHeight: number }
   | { goBack: true };
 
 export type ScreenState = [scenario: ScenarioName, ...steps: Step[]];
@@ -29,7 +30,12 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
 
   'altitude-first-run': ['first-run'],
   'altitude-empty': ['first-run', 'firstRun.enterAltitude'],
-  'altitude-typed': ['first-run', 'firstRun.enterAltitude', { type: '5,280' }],
+  'altitude-keyboard': [
+    'first-run',
+    'firstRun.enterAltitude',
+    { type: '2240' },
+    { keyboardHeight: 260 },
+  ],
   'altitude-invalid': ['first-run', 'firstRun.enterAltitude', { type: '90000' }],
   'altitude-unsaved': ['first-run', 'firstRun.enterAltitude', { type: '900' }, BACK],
   'altitude-locating': ['location-pending', 'altitude.useLocation'],

@@ -11,7 +11,7 @@ const VARIANTS = [
 
 for (const { title, language, locale, fontScale } of VARIANTS) {
   test.describe(`${title} 320x568`, () => {
-    test.use({ viewport: { width: 320, height: 568 }, locale });
+    test.use({ viewport: { width: 320, height: 568 }, locale, reducedMotion: 'reduce' });
 
     for (const [stateName, state] of Object.entries(SCREEN_STATES)) {
       test(stateName, async ({ page }) => {
@@ -23,3 +23,16 @@ for (const { title, language, locale, fontScale } of VARIANTS) {
     }
   });
 }
+
+test('findTextLayoutFaults reports each kind of fault', async ({ page }) => {
+  await page.setContent(`
+    <div style="width: 20px; overflow: hidden">Altitude</div>
+    <div style="width: 20px; overflow-wrap: anywhere">Favourites</div>
+    <div style="width: 2000px">History</div>`);
+
+  expect(await findTextLayoutFaults(page)).toEqual([
+    'truncated: Altitude',
+    'broken word: Favourites',
+    'overflow: History',
+  ]);
+});

@@ -55,7 +55,7 @@ export function SavedEggRow({
           >
             <EggThumbnail height={48} yolkTempC={yolkTempC} />
             <View style={styles.labels}>
-              <Text variant="button">{title}</Text>
+              <Text variant="bodyLargeStrong">{title}</Text>
               {details.map((detail) => (
                 <Text key={detail} variant="caption" color="textSecondary">
                   {detail}
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   },
   summary: {
     flexGrow: 1,
-    flexBasis: 190,
+    flexBasis: 172,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -16,7 +16,6 @@ const SUMMIT_Y = 10;
 const MOUNTAIN = 'M8 124L44 106L96 86L118 88L186 46L208 52L278 10L304 32L326 44V124Z';
 const MOUNTAIN_SHADE = 'M278 10L304 32L326 44V124H250L284 62L274 40Z';
 const SNOW_CAP = 'M278 10L298 27L287 24L279 33L268 25L251 26.2Z';
-const SEA = `M0 ${SEA_LEVEL_Y}H60V${HEIGHT}H0Z`;
 
 /** The point at which the slope of MOUNTAIN first reaches each height, from the summit down. */
 const SLOPE_Y = [10, 45.9, 46, 85.9, 86, 106, 124];
@@ -34,7 +33,6 @@ export function AltitudeProfile({ altitudeM, markerLabel }: AltitudeProfileProps
   return (
     <View aria-hidden style={styles.profile}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        <Path d={SEA} fill={colors.cooling} opacity={0.3} />
         <Path d={MOUNTAIN} fill={scene.mountainFar} />
         <Path d={SNOW_CAP} fill={colorScheme === 'dark' ? scene.snow : colors.surfaceVariant} />
         <Path d={MOUNTAIN_SHADE} fill={scene.mountainNear} opacity={0.4} />

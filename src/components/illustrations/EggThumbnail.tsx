@@ -26,12 +26,7 @@ export const EggThumbnail = memo(function EggThumbnail({
     <View aria-hidden>
       <Svg {...getEggDimensions(height)} viewBox={EGG_VIEW_BOX}>
         <Path d={EGG_OUTLINE} fill={EGG_COLORS.shell} transform="translate(6 10)" />
-        <Path
-          d={EGG_OUTLINE}
-          fill={EGG_COLORS.white}
-          stroke={EGG_COLORS.membrane}
-          strokeWidth={6}
-        />
+        <Path d={EGG_OUTLINE} fill={EGG_COLORS.white} stroke={EGG_COLORS.shell} strokeWidth={6} />
         <Circle
           {...YOLK}
           fill={EGG_COLORS.setYolk}

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
-type VerticalGradientProps = { topColor: string; bottomColor: string };
+type VerticalGradientProps = { topColor: string; topOpacity?: number; bottomColor: string };
 
 /** Fills its parent. */
 export const VerticalGradient = memo(function VerticalGradient({
   topColor,
+  topOpacity = 1,
   bottomColor,
 }: VerticalGradientProps): ReactElement {
   const id = useId();
@@ -16,7 +17,7 @@ export const VerticalGradient = memo(function VerticalGradient({
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={topColor} />
+            <Stop offset="0" stopColor={topColor} stopOpacity={topOpacity} />
             <Stop offset="1" stopColor={bottomColor} />
           </LinearGradient>
         </Defs>

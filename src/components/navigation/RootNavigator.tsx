@@ -62,7 +62,8 @@ export function RootNavigator(): ReactElement {
 
   return (
     <>
-      <View aria-hidden={isCookFinished} style={styles.screens}>
+      {/* A collapsible view would re-parent the native stack whenever aria-hidden changes. */}
+      <View collapsable={false} aria-hidden={isCookFinished} style={styles.screens}>
         <NavigationContainer
           ref={navigationRef}
           theme={theme}

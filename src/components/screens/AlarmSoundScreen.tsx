@@ -1,26 +1,37 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Bird from 'lucide-react-native/icons/bird';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import Music from 'lucide-react-native/icons/music';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useSoundPreview } from '../../libs/hooks/useSoundPreview';
 import { selectSettings, settingsChanged } from '../../libs/store/slices/settingsSlice';
 import { useAppDispatch, useAppSelector } from '../../libs/store/storeHooks';
+import { createStylesHook } from '../../libs/theme/createStylesHook';
+import { RADII, SPACING } from '../../libs/theme/layout';
 import { ALARM_SOUNDS } from '../../types/sound';
 import type { AlarmSound } from '../../types/sound';
-import { Banner } from '../ui/Banner';
 import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
-import { ListSection } from '../ui/ListSection';
+import { OptionGrid } from '../ui/OptionGrid';
 import { ScrollScreen } from '../ui/ScrollScreen';
-import { Touchable } from '../ui/Touchable';
 
 const SOUND_ICONS = { cowbell: Bell, marimba: Music, kitchenBell: ConciergeBell, birdsong: Bird };
+
+function SoundBadge({ sound, isPlaying }: { sound: AlarmSound; isPlaying: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.badge, isPlaying && styles.playingBadge]}>
+      <Icon
+        icon={isPlaying ? Volume2 : SOUND_ICONS[sound]}
+        size={40}
+        color={isPlaying ? 'onPrimary' : 'onPrimaryContainer'}
+      />
+    </View>
+  );
+}
 
 export function AlarmSoundScreen(): ReactElement {
   const { t } = useTranslation();
@@ -35,32 +46,30 @@ export function AlarmSoundScreen(): ReactElement {
 
   return (
     <ScrollScreen>
-      <ListSection>
-        {ALARM_SOUNDS.map((sound) => (
-          <Touchable
-            key={sound}
-            role="radio"
-            aria-checked={sound === alarmSound}
-            onPress={() => selectSound(sound)}
-          >
-            <ListRow
-              icon={sound === previewSound ? Volume2 : SOUND_ICONS[sound]}
-              label={t(`sound.${sound}`)}
-              description={
-                sound === previewSound ? t('soundPicker.playing') : t(`soundPicker.${sound}`)
-              }
-              accessory={
-                sound === alarmSound ? (
-                  <Icon icon={CircleCheck} size={24} color="accent" />
-                ) : (
-                  <Icon icon={Circle} size={24} color="border" />
-                )
-              }
-            />
-          </Touchable>
-        ))}
-      </ListSection>
-      <Banner variant="hint" icon={Volume2} message={t('soundPicker.hint')} />
+      <OptionGrid
+        label={t('settings.sound')}
+        hint={t('soundPicker.hint')}
+        options={ALARM_SOUNDS.map((sound) => ({
+          value: sound,
+          label: t(`sound.${sound}`),
+          description: t(sound === previewSound ? 'soundPicker.playing' : `soundPicker.${sound}`),
+          preview: <SoundBadge sound={sound} isPlaying={sound === previewSound} />,
+        }))}
+        value={alarmSound}
+        onSelect={selectSound}
+      />
     </ScrollScreen>
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  badge: {
+    alignSelf: 'center',
+    marginTop: SPACING.xl,
+    marginBottom: SPACING.md,
+    padding: SPACING.xl,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.primaryContainer,
+  },
+  playingBadge: { backgroundColor: colors.primary },
+}));

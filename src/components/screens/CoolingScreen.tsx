@@ -33,7 +33,7 @@ function CoolingCountdown({ cook }: { cook: CookSession }): ReactElement {
 
   return (
     <View style={styles.countdown}>
-      <FittedSquare minSize={96} maxSize={240}>
+      <FittedSquare minSize={96} maxSize={288}>
         {(size) => (
           <ProgressRing
             size={size}

@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: '8%',
+    paddingBottom: '10%',
   },
   elapsedTime: {
     marginTop: SPACING.md,

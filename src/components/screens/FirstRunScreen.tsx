@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsCompactHeight } from '../../libs/hooks/useIsCompactHeight';
+import { useScreenSize } from '../../libs/hooks/useScreenSize';
 import { altitudeSaved } from '../../libs/store/slices/altitudeSlice';
 import { useAppDispatch } from '../../libs/store/storeHooks';
 import { SCREEN_MARGIN, SPACING } from '../../libs/theme/layout';
@@ -25,8 +25,8 @@ export function FirstRunScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const isCompact = useIsCompactHeight();
-  const paddingTop = useSafeAreaInsets().top + (isCompact ? SPACING.sm : 2 * SPACING.xxl);
+  const { isShort } = useScreenSize();
+  const paddingTop = useSafeAreaInsets().top + (isShort ? SPACING.sm : 2 * SPACING.xxl);
 
   function skipAltitude(): void {
     dispatch(
@@ -76,11 +76,11 @@ export function FirstRunScreen(): ReactElement {
           {(size) => <EggCrossSection height={size} yolkTempC={DONENESS_PRESETS_C.runny} />}
         </FittedSquare>
       </View>
-      <View style={[styles.introduction, !isCompact && styles.regularIntroduction]}>
-        <Text variant={isCompact ? 'title' : 'headline'} role="heading" align="center">
+      <View style={[styles.introduction, !isShort && styles.regularIntroduction]}>
+        <Text variant={isShort ? 'title' : 'headline'} role="heading" align="center">
           {t('firstRun.title')}
         </Text>
-        <Text variant={isCompact ? 'label' : 'bodyLarge'} color="textSecondary" align="center">
+        <Text variant={isShort ? 'label' : 'bodyLarge'} color="textSecondary" align="center">
           {t('firstRun.message')}
         </Text>
       </View>
@@ -89,9 +89,9 @@ export function FirstRunScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 0, paddingVertical: 0 },
+  content: { paddingHorizontal: 0, paddingTop: 0 },
   scene: { flexGrow: 1 },
-  introduction: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+  introduction: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
   regularIntroduction: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.xl,

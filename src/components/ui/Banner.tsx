@@ -45,7 +45,7 @@ export function Banner({ variant, icon, message, action, onDismiss }: BannerProp
         {message}
         {action && (
           <Text variant="labelStrong" color={variant === 'error' ? 'error' : 'onPrimaryContainer'}>
-            {` ${action.label}`}
+            {`\n${action.label}`}
           </Text>
         )}
       </Text>
@@ -82,7 +82,7 @@ const useStyles = createStylesHook((colors) => ({
     gap: SPACING.md,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingVertical: 10,
   },
   message: { flex: 1 },
   hint: { backgroundColor: colors.surfaceMuted },

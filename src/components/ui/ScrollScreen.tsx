@@ -2,6 +2,7 @@ import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { Footer, FOOTER_FADE_HEIGHT } from './Footer';
 import { useBottomPadding } from '../../libs/hooks/useBottomPadding';
 import { SCREEN_MARGIN, SPACING } from '../../libs/theme/layout';
 
@@ -19,18 +20,19 @@ export function ScrollScreen({
   contentStyle,
   children,
 }: ScrollScreenProps): ReactElement {
-  const paddingBottom = useBottomPadding();
+  const bottomPadding = useBottomPadding();
+  const paddingBottom = footer ? FOOTER_FADE_HEIGHT : bottomPadding;
   return (
     <View style={styles.screen}>
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
+        contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
       >
         {children}
       </ScrollView>
-      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+      {footer && <Footer>{footer}</Footer>}
     </View>
   );
 }
@@ -41,7 +43,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: SPACING.xs,
+    paddingTop: SPACING.xs,
   },
-  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
 });

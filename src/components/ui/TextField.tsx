@@ -14,7 +14,7 @@ export type TextFieldRef = ComponentRef<typeof TextInput>;
 
 type TextFieldProps = TextInputProps & {
   ref?: Ref<TextFieldRef>;
-  variant?: 'button' | 'display';
+  variant?: 'bodyLargeStrong' | 'display';
   label: string;
   hint?: string;
   /** Replaces `hint`. */
@@ -23,7 +23,7 @@ type TextFieldProps = TextInputProps & {
 };
 
 export function TextField({
-  variant = 'button',
+  variant = 'bodyLargeStrong',
   label,
   hint,
   error = null,

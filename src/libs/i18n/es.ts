@@ -289,7 +289,7 @@ export const es: Translations = {
     },
     emptyTitle: 'Guarda un huevo desde el temporizador.',
     emptyMessage: 'Ajústalo a tu gusto y toca Guardar favorito.',
-    lockedTitle: 'Los favoritos vienen con Pro',
+    lockedTitle: 'Los favoritos son parte de Pro',
     lockedMessage: 'Ponle nombre a lo que más te gusta y empiézalo con un toque.',
     oneKept: 'Tu favorito está a salvo. Activa Pro para volver a usarlo.',
     severalKept:
@@ -337,7 +337,7 @@ export const es: Translations = {
     title: 'Ajustes',
     kitchenSection: 'Cocina',
     temperatureUnit: 'Temperatura',
-    altitudeUnit: 'Unidad de altitud',
+    altitudeUnit: 'Altitud en',
     adjustment: 'Ajuste de tiempo',
     resetAdjustment: 'Quitar',
     alarmSection: 'Alarma',

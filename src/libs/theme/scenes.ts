@@ -26,6 +26,9 @@ const SCENES: Record<Season | 'off', Record<ColorScheme, Scene>> = {
   },
 };
 
+/** The opacity of a scene that has text in front of it. */
+export const BACKDROP_SCENE_OPACITY: Record<ColorScheme, number> = { light: 0.55, dark: 0.32 };
+
 export function getScene(season: Season | null, colorScheme: ColorScheme): Scene {
   return SCENES[season ?? 'off'][colorScheme];
 }

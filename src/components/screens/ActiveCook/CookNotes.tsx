@@ -20,7 +20,7 @@ export function CookNotes({ cook }: { cook: CookSession }): ReactElement {
     <>
       {cook.eggs.some((egg) => egg.isCapped) && <YolkCapNote altitudeM={cook.altitudeM} />}
       {canBeMuted && <Banner variant="hint" icon={VolumeX} message={t('cook.silentModeHint')} />}
-      {cook.state === 'running' && (
+      {cook.state === 'running' && cook.eggs.length === 1 && (
         <Banner variant="hint" icon={Droplets} message={t('cook.hint')} />
       )}
     </>

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { FinishTimeControls } from './FinishTimeControls';
 import { useAnnouncement } from '../../../libs/hooks/useAnnouncement';
 import { useFormatters } from '../../../libs/hooks/useFormatters';
-import { useIsCompactHeight } from '../../../libs/hooks/useIsCompactHeight';
 import { useRemainingSeconds } from '../../../libs/hooks/useRemainingSeconds';
+import { useScreenSize } from '../../../libs/hooks/useScreenSize';
 import { formatDoneness, formatEggSpec } from '../../../libs/i18n/eggText';
 import { formatSpokenDuration } from '../../../libs/i18n/formatSpokenDuration';
 import { SPACING } from '../../../libs/theme/layout';
@@ -26,7 +26,7 @@ const MILESTONES_SECONDS = [600, 300, 120, 60, 30, 10];
 export function Countdown({ cook }: { cook: CookSession }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const isCompact = useIsCompactHeight();
+  const { isShort } = useScreenSize();
   const remainingSeconds = useRemainingSeconds(cook);
   const isPaused = cook.state === 'paused';
   const egg = cook.eggs.length === 1 ? cook.eggs[0] : undefined;
@@ -56,15 +56,15 @@ export function Countdown({ cook }: { cook: CookSession }): ReactElement {
       ) : (
         <Text color="textSecondary">{t('cook.allReadyIn')}</Text>
       )}
-      <View style={egg && !isCompact && styles.spacedTime}>
+      <View style={egg && !isShort && styles.spacedTime}>
         <DurationText
-          variant={isCompact ? 'time' : 'timeLarge'}
+          variant={isShort ? 'time' : 'timeLarge'}
           color={isPaused ? 'textSecondary' : 'textPrimary'}
           seconds={remainingSeconds}
         />
       </View>
       {egg && (
-        <View style={[styles.eggSummary, isCompact && styles.compactEggSummary]}>
+        <View style={[styles.eggSummary, isShort && styles.compactEggSummary]}>
           <Text variant="heading">{formatDoneness(t, egg.spec)}</Text>
           <Text variant="label" color="textSecondary" align="center">
             {formatEggSpec(t, formatters, egg.spec)}

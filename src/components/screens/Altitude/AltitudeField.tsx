@@ -14,9 +14,13 @@ import { TextField } from '../../ui/TextField';
 /** These are the keyboards that have a minus key. */
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-type AltitudeFieldProps = { form: AltitudeForm; onChangeText(text: string): void };
+type AltitudeFieldProps = {
+  form: AltitudeForm;
+  autoFocus: boolean;
+  onChangeText(text: string): void;
+};
 
-export function AltitudeField({ form, onChangeText }: AltitudeFieldProps): ReactElement {
+export function AltitudeField({ form, autoFocus, onChangeText }: AltitudeFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatAltitude, formatAltitudeValue } = useFormatters();
   const { unit, error } = form.input;
@@ -39,6 +43,7 @@ export function AltitudeField({ form, onChangeText }: AltitudeFieldProps): React
         onSubmitEditing={form.saveAltitude}
         keyboardType={KEYBOARD_TYPE}
         autoCorrect={false}
+        autoFocus={autoFocus}
       />
       <SegmentedControl
         label={t('settings.altitudeUnit')}

@@ -1,10 +1,8 @@
-import { useHeaderHeight } from '@react-navigation/elements';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { AltitudeField } from './AltitudeField';
 import { BoilingPointChart } from './BoilingPointChart';
@@ -14,6 +12,7 @@ import { useAltitudeForm } from './useAltitudeForm';
 import { useAltitudeLocation } from './useAltitudeLocation';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
+import { KeyboardAvoidingScreen } from '../../ui/KeyboardAvoidingScreen';
 import { LinkRow } from '../../ui/LinkRow';
 import { ListSection } from '../../ui/ListSection';
 import { ScrollScreen } from '../../ui/ScrollScreen';
@@ -21,7 +20,6 @@ import { ScrollScreen } from '../../ui/ScrollScreen';
 export function AltitudeScreen({ navigation, route }: ScreenProps<'Altitude'>): ReactElement {
   const { shouldLocate = false, city } = route.params ?? {};
   const { t } = useTranslation();
-  const headerHeight = useHeaderHeight();
   const form = useAltitudeForm();
   const { location, startLocating, discardLocation } = useAltitudeLocation(shouldLocate, (fix) =>
     form.setDraft({ ...fix, source: 'gps' }),
@@ -49,14 +47,14 @@ export function AltitudeScreen({ navigation, route }: ScreenProps<'Altitude'>): 
 
   const altitudeM = form.input.error ? null : form.input.altitudeM;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={headerHeight}
-      style={styles.screen}
-    >
+    <KeyboardAvoidingScreen>
       <ScrollScreen footer={<Button label={t('altitude.save')} onPress={form.saveAltitude} />}>
         <LocationBanner location={location} onRetry={startLocating} />
-        <AltitudeField form={form} onChangeText={changeText} />
+        <AltitudeField
+          form={form}
+          autoFocus={!shouldLocate && form.text === ''}
+          onChangeText={changeText}
+        />
         <ListSection>
           <LinkRow
             icon={Search}
@@ -74,10 +72,6 @@ export function AltitudeScreen({ navigation, route }: ScreenProps<'Altitude'>): 
         <BoilingPointChart altitudeM={altitudeM} unit={form.input.unit} />
       </ScrollScreen>
       <DiscardConfirmation hasUnsavedInput={form.hasUnsavedInput} />
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-});

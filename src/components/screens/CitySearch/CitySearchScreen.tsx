@@ -1,8 +1,7 @@
-import { useHeaderHeight } from '@react-navigation/elements';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CityRow } from './CityRow';
 import { useBottomPadding } from '../../../libs/hooks/useBottomPadding';
@@ -15,12 +14,12 @@ import type { Language } from '../../../types/device';
 import { searchCities } from '../../../utils/searchCities';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
+import { KeyboardAvoidingScreen } from '../../ui/KeyboardAvoidingScreen';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 
 export function CitySearchScreen({ navigation }: ScreenProps<'CitySearch'>): ReactElement {
   const { t } = useTranslation();
-  const headerHeight = useHeaderHeight();
   const paddingBottom = useBottomPadding();
   // Null in the first render, so that the screen opens before the index is built.
   const language = useDeferredValue<Language | null>(useAppSelector(selectLocale).language, null);
@@ -55,11 +54,7 @@ export function CitySearchScreen({ navigation }: ScreenProps<'CitySearch'>): Rea
     );
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={headerHeight}
-      style={styles.screen}
-    >
+    <KeyboardAvoidingScreen>
       <View style={styles.field}>
         <TextField
           label={t('city.fieldLabel')}
@@ -86,12 +81,11 @@ export function CitySearchScreen({ navigation }: ScreenProps<'CitySearch'>): Rea
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.list, { paddingBottom }]}
       />
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   field: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
   list: { paddingHorizontal: SCREEN_MARGIN },
   message: {

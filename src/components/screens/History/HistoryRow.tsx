@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { useFormatters } from '../../../libs/hooks/useFormatters';
+import { useScreenSize } from '../../../libs/hooks/useScreenSize';
 import { formatEggSpec, formatEntryTitle, joinDetails } from '../../../libs/i18n/eggText';
 import type { EggSpec } from '../../../types/egg';
 import type { HistoryEntry } from '../../../types/history';
 import { SavedEggRow } from '../../cook/SavedEggRow';
 import { Button } from '../../ui/Button';
 
-/** Below this window width, the button's label takes two lines to leave room for the details. */
-const MIN_SINGLE_LINE_WIDTH = 360;
+/** On a narrow screen, the button's label takes two lines to leave room for the details. */
+const NARROW_BUTTON_WIDTH = 72;
 
 export type HistoryRowProps = {
   entry: HistoryEntry;
@@ -28,7 +29,8 @@ export const HistoryRow = memo(function HistoryRow({
 }: HistoryRowProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const { isNarrow } = useScreenSize();
+  const { fontScale } = useWindowDimensions();
   const cookDetails = joinDetails(
     formatters.formatClockTime(Date.parse(entry.finishedAt)),
     entry.rating ? t(`rating.${entry.rating}`) : formatters.formatAltitude(entry.altitudeM),
@@ -46,9 +48,7 @@ export const HistoryRow = memo(function HistoryRow({
           size="small"
           label={t('history.cookAgain')}
           onPress={() => onStart([entry.spec])}
-          style={
-            width < MIN_SINGLE_LINE_WIDTH && { maxWidth: 72 * fontScale, paddingHorizontal: 8 }
-          }
+          style={isNarrow && { maxWidth: NARROW_BUTTON_WIDTH * fontScale, paddingHorizontal: 8 }}
         />
       }
       onPress={() => onOpen(entry)}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../libs/hooks/useFormatters';
+import { useScreenSize } from '../../../libs/hooks/useScreenSize';
 import { selectAltitude } from '../../../libs/store/slices/altitudeSlice';
 import { useAppSelector } from '../../../libs/store/storeHooks';
 import { BAR_MAX_FONT_SCALE } from '../../../libs/theme/typography';
@@ -13,19 +14,13 @@ import { Text } from '../../ui/Text';
 type CookTimeCaptionProps = {
   plan: EggPlan;
   conditions: CookConditions;
-  variant: 'label' | 'caption';
-  align?: 'center';
 };
 
 /** Says what the altitude and the user's ratings did to the time. */
-export function CookTimeCaption({
-  plan,
-  conditions,
-  variant,
-  align,
-}: CookTimeCaptionProps): ReactElement {
+export function CookTimeCaption({ plan, conditions }: CookTimeCaptionProps): ReactElement {
   const { t } = useTranslation();
   const { formatSignedPercent } = useFormatters();
+  const { isShort } = useScreenSize();
   const isSeaLevelAssumed = useAppSelector((state) => selectAltitude(state)?.source === 'default');
 
   function formatAltitudeEffect(): string {
@@ -38,11 +33,13 @@ export function CookTimeCaption({
     });
   }
 
+  // On a short screen the text stands on the mountains, where only textPrimary has the contrast.
+  const align = isShort ? undefined : 'center';
   return (
     <>
       <Text
-        variant={variant}
-        color="textSecondary"
+        variant={isShort ? 'caption' : 'label'}
+        color={isShort ? 'textPrimary' : 'textSecondary'}
         align={align}
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       >
@@ -51,7 +48,7 @@ export function CookTimeCaption({
       {conditions.adjustmentPercent !== 0 && (
         <Text
           variant="captionStrong"
-          color="onPrimaryContainer"
+          color={isShort ? 'textPrimary' : 'onPrimaryContainer'}
           align={align}
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         >

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { DonenessSlider } from './DonenessSlider';
 import type { DonenessSliderProps } from './DonenessSlider';
 import { useFormatters } from '../../../libs/hooks/useFormatters';
+import { useScreenSize } from '../../../libs/hooks/useScreenSize';
 import { formatSpokenDuration } from '../../../libs/i18n/formatSpokenDuration';
 import { useServices } from '../../../libs/RuntimeContext';
 import { selectedEggRemoved, selectEggSetup } from '../../../libs/store/slices/eggSetupSlice';
@@ -31,6 +32,7 @@ export function DonenessControl({
   const { t } = useTranslation();
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
+  const { isNarrow } = useScreenSize();
   const { specs, selectedIndex } = useAppSelector(selectEggSetup);
   const doneness = getDoneness(yolkTempC);
   const name = t(`doneness.${doneness}.name`);
@@ -51,15 +53,12 @@ export function DonenessControl({
             {name}
           </Text>
           <Text
-            variant="label"
+            variant={isNarrow ? 'caption' : 'label'}
             color="textSecondary"
-            numberOfLines={1}
             maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             style={styles.description}
           >
-            {specs.length > 1
-              ? t('egg.numbered', { eggNumber: selectedIndex + 1 })
-              : t(`doneness.${doneness}.description`)}
+            {specs.length === 1 && t(`doneness.${doneness}.description`)}
           </Text>
           <Text variant="bodyStrong" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
             {temperature}

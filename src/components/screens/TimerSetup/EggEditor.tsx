@@ -15,6 +15,7 @@ import { MAX_YOLK_TEMP_C } from '../../../types/egg';
 import { calculateMaxYolkTempC, planEgg } from '../../../utils/cookTime';
 import { YolkCapNote } from '../../cook/YolkCapNote';
 import { Card } from '../../ui/Card';
+import { FOOTER_FADE_HEIGHT } from '../../ui/Footer';
 
 /** The selected egg and its controls. A slider drag stays in local state until release. */
 export function EggEditor(): ReactElement {
@@ -61,6 +62,10 @@ export function EggEditor(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { flexGrow: 0, flexShrink: 1 },
-  controlsContent: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  controlsContent: {
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: FOOTER_FADE_HEIGHT,
+  },
   card: { padding: SPACING.md, paddingTop: SPACING.xs },
 });

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDoneness, formatEggLabel } from '../../../libs/i18n/eggText';
+import { useScreenSize } from '../../../libs/hooks/useScreenSize';
+import { formatDoneness, formatEggLabel, joinDetails } from '../../../libs/i18n/eggText';
 import { formatSpokenDuration } from '../../../libs/i18n/formatSpokenDuration';
 import { eggSelected, selectEggSetup } from '../../../libs/store/slices/eggSetupSlice';
 import { useAppDispatch, useAppSelector } from '../../../libs/store/storeHooks';
@@ -15,8 +16,6 @@ import { EggThumbnail } from '../../illustrations/EggThumbnail';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
-/** With more eggs than this, a tab has room only for the egg's number and time. */
-const MAX_NAMED_TAB_COUNT = 3;
 const MAX_FONT_SCALE = 1.15;
 
 type EggTabsProps = { selectedPlan: EggPlan; conditions: CookConditions };
@@ -25,10 +24,12 @@ export function EggTabs({ selectedPlan, conditions }: EggTabsProps): ReactElemen
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const { isNarrow } = useScreenSize();
   const { specs, selectedIndex } = useAppSelector(selectEggSetup);
   if (specs.length === 1) return null;
 
-  const hasNames = specs.length <= MAX_NAMED_TAB_COUNT;
+  // With more eggs, a tab has room only for the egg's number and time.
+  const hasNames = specs.length <= (isNarrow ? 2 : 3);
   const plans = specs.map((spec, index) =>
     index === selectedIndex ? selectedPlan : planEgg(spec, conditions),
   );
@@ -54,7 +55,7 @@ export function EggTabs({ selectedPlan, conditions }: EggTabsProps): ReactElemen
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={styles.labels}
               >
-                {hasNames ? `${index + 1} ${formatDoneness(t, spec)}` : index + 1}
+                {hasNames ? joinDetails(String(index + 1), formatDoneness(t, spec)) : index + 1}
               </Text>
             </View>
             <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>

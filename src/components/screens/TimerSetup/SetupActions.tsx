@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SaveFavouriteSheet } from './SaveFavouriteSheet';
 import { TileButton } from './TileButton';
+import { useScreenSize } from '../../../libs/hooks/useScreenSize';
 import { selectCookConditions } from '../../../libs/store/selectors/selectCookConditions';
 import { eggAdded, selectEggSetup } from '../../../libs/store/slices/eggSetupSlice';
 import { selectIsProActive } from '../../../libs/store/slices/entitlementSlice';
@@ -29,6 +30,7 @@ export function SetupActions(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { requestStart, replaceConfirmation } = useStartCook();
+  const { isNarrow } = useScreenSize();
   const { specs } = useAppSelector(selectEggSetup);
   const conditions = useAppSelector(selectCookConditions);
   const isProActive = useAppSelector(selectIsProActive);
@@ -62,7 +64,7 @@ export function SetupActions(): ReactElement {
         <TileButton icon={Heart} label={t('setup.saveFavourite')} onPress={saveFavourite} />
         <TileButton icon={Plus} label={t('setup.addEgg')} onPress={addEgg} />
         <Button
-          icon={Play}
+          icon={isNarrow && specs.length > 1 ? undefined : Play}
           label={
             specs.length === 1
               ? t('setup.start')

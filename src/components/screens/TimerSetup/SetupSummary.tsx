@@ -5,11 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CookInProgressBar } from './CookInProgressBar';
 import { CookTimeCaption } from './CookTimeCaption';
 import { SetupHeader } from './SetupHeader';
-import { useIsCompactHeight } from '../../../libs/hooks/useIsCompactHeight';
+import { useScreenSize } from '../../../libs/hooks/useScreenSize';
 import { useSeason } from '../../../libs/hooks/useSeason';
 import { selectCookInProgress } from '../../../libs/store/slices/cookSlice';
 import { useAppSelector } from '../../../libs/store/storeHooks';
 import { SCREEN_MARGIN, SPACING } from '../../../libs/theme/layout';
+import { BACKDROP_SCENE_OPACITY } from '../../../libs/theme/scenes';
+import { useTheme } from '../../../libs/theme/ThemeContext';
 import type { CookConditions, EggPlan } from '../../../types/egg';
 import { DurationText } from '../../cook/DurationText';
 import { getEggScale } from '../../illustrations/eggArtwork';
@@ -22,8 +24,9 @@ type SetupSummaryProps = { plan: EggPlan; conditions: CookConditions };
 
 /** The header, the egg and its time. On a short screen, the egg stands beside the time. */
 export function SetupSummary({ plan, conditions }: SetupSummaryProps): ReactElement {
+  const { colorScheme } = useTheme();
   const season = useSeason();
-  const isCompact = useIsCompactHeight();
+  const { isShort } = useScreenSize();
   const cook = useAppSelector(selectCookInProgress);
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
 
@@ -43,15 +46,17 @@ export function SetupSummary({ plan, conditions }: SetupSummaryProps): ReactElem
         <Sky season={season} />
         <SetupHeader />
         {cook && <CookInProgressBar cook={cook} />}
-        {isCompact ? (
+        {isShort ? (
           <View style={styles.compactRow}>
-            <View style={styles.fadedScene}>
+            <View
+              style={[StyleSheet.absoluteFill, { opacity: BACKDROP_SCENE_OPACITY[colorScheme] }]}
+            >
               <MountainScene season={season} />
             </View>
-            {renderEgg(100)}
+            {renderEgg(92)}
             <View style={styles.compactTime}>
               <DurationText variant="display" seconds={plan.cookSeconds} />
-              <CookTimeCaption variant="caption" plan={plan} conditions={conditions} />
+              <CookTimeCaption plan={plan} conditions={conditions} />
             </View>
           </View>
         ) : (
@@ -63,10 +68,10 @@ export function SetupSummary({ plan, conditions }: SetupSummaryProps): ReactElem
           </View>
         )}
       </View>
-      {!isCompact && (
+      {!isShort && (
         <View style={styles.time}>
           <DurationText variant="time" seconds={plan.cookSeconds} />
-          <CookTimeCaption variant="label" align="center" plan={plan} conditions={conditions} />
+          <CookTimeCaption plan={plan} conditions={conditions} />
         </View>
       )}
     </>
@@ -83,8 +88,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 2,
   },
-  fadedScene: { position: 'absolute', inset: 0, opacity: 0.3 },
   compactTime: { flexShrink: 1, flexBasis: 200 },
 });

@@ -8,8 +8,8 @@ import { ProBenefits } from './ProBenefits';
 import { PurchaseActions } from './PurchaseActions';
 import { useDisplayPrice } from './useDisplayPrice';
 import { useAnnouncement } from '../../../libs/hooks/useAnnouncement';
-import { useIsCompactHeight } from '../../../libs/hooks/useIsCompactHeight';
 import { usePurchase } from '../../../libs/hooks/usePurchase';
+import { useScreenSize } from '../../../libs/hooks/useScreenSize';
 import { useSeason } from '../../../libs/hooks/useSeason';
 import { SCREEN_MARGIN, SPACING } from '../../../libs/theme/layout';
 import { DONENESS_PRESETS_C } from '../../../utils/doneness';
@@ -26,7 +26,7 @@ import { Text } from '../../ui/Text';
 export function UpsellScreen({ navigation }: ScreenProps<'Upsell'>): ReactElement {
   const { t } = useTranslation();
   const season = useSeason();
-  const isCompact = useIsCompactHeight();
+  const { isShort, isNarrow } = useScreenSize();
   const purchase = usePurchase();
   const price = useDisplayPrice();
   const insets = useSafeAreaInsets();
@@ -62,10 +62,10 @@ export function UpsellScreen({ navigation }: ScreenProps<'Upsell'>): ReactElemen
           )
         }
       >
-        <View style={[styles.scene, { paddingTop: top + (isCompact ? 0 : SPACING.xl) }]}>
+        <View style={[styles.scene, { paddingTop: top + (isShort ? 0 : SPACING.xl) }]}>
           <Sky season={season} />
           <MountainScene season={season} />
-          <FittedSquare minSize={72} maxSize={160}>
+          <FittedSquare minSize={72} maxSize={isNarrow ? 132 : 160}>
             {(size) => (
               <View style={styles.eggs}>
                 <EggCrossSection height={size * 0.72} yolkTempC={DONENESS_PRESETS_C.runny} />
@@ -76,7 +76,7 @@ export function UpsellScreen({ navigation }: ScreenProps<'Upsell'>): ReactElemen
           </FittedSquare>
         </View>
         <View style={styles.titles}>
-          <Text variant={isCompact ? 'title' : 'headline'} role="heading" align="center">
+          <Text variant={isShort ? 'title' : 'headline'} role="heading" align="center">
             {t(purchase.isProPurchased ? 'pro.unlockedTitle' : 'pro.title')}
           </Text>
           <Text color="textSecondary" align="center">
