@@ -43,7 +43,11 @@ for (const { name, viewport, colorScheme, language, fontScale } of VARIANTS) {
         await page.waitForTimeout(ANIMATION_SETTLE_MS / 2);
         await scaleText(page, fontScale);
         await page.waitForTimeout(ANIMATION_SETTLE_MS / 2);
-        await page.screenshot({ path: `screenshots/${variantName}/${stateName}.png` });
+        await page.screenshot({
+          path: `screenshots/${variantName}/${stateName}.png`,
+          // A phone draws no focus ring.
+          style: ':focus-visible { outline: none }',
+        });
       });
     }
   });

@@ -9,6 +9,7 @@ import { createAppStore } from './store/createAppStore';
 import type { AppStore } from './store/createAppStore';
 import type { LoadedState } from './store/persistence/loadStoredState';
 import { appBackgrounded, appForegrounded } from './store/slices/deviceSlice';
+import { applyNotificationResponse } from './store/thunks/alarmThunks';
 import { applyOwnership, loadPurchaseToken, refreshOwnership } from './store/thunks/purchaseThunks';
 import { advanceTime } from './store/thunks/timeThunks';
 
@@ -46,6 +47,10 @@ export function startRuntime(services: Services, loadedState: LoadedState): Runt
 
   store.dispatch(appLaunched());
   store.dispatch(advanceTime());
+  // A Stop that launched the app is reported synchronously, before any sound can start.
+  const removeResponseListener = services.alarmScheduler.addResponseListener((response) =>
+    store.dispatch(applyNotificationResponse(response)),
+  );
   void store.dispatch(loadPurchaseToken()).then(() => store.dispatch(refreshOwnership()));
 
   return {
@@ -56,7 +61,10 @@ export function startRuntime(services: Services, loadedState: LoadedState): Runt
     dispose() {
       removeForegroundListener();
       removePurchaseListener();
+      removeResponseListener();
       removeListeners();
+      // After a render error, only the system can still ring.
+      services.alarmScheduler.setForegroundSoundEnabled(true);
       services.soundPlayer.stopSound();
       services.haptics.stopVibration();
     },

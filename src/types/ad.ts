@@ -1,3 +1,5 @@
+export const AD_TIMEOUT_MS = 3000;
+
 /** `pro` is the bundled banner for Yolkpeak Pro. */
 export type Ad = { kind: 'sponsor'; title: string; text: string; url: string } | { kind: 'pro' };
 

@@ -4,9 +4,10 @@ import type { Unsubscribe } from './device';
 export type Ownership =
   { status: 'owned'; purchaseToken: string } | { status: 'pending' | 'notOwned' | 'unknown' };
 
+/** `deferred` is Ask to Buy. Unlike a `pending` purchase, it is `notOwned` until approved. */
 export type PurchaseResult =
   | { status: 'purchased' | 'alreadyOwned'; purchaseToken: string }
-  | { status: 'pending' | 'cancelled' | 'failed' | 'unavailable' };
+  | { status: 'pending' | 'deferred' | 'cancelled' | 'failed' | 'unavailable' };
 
 /** The one-time Pro purchase. No method rejects. */
 export type Billing = {

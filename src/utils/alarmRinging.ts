@@ -21,9 +21,12 @@ export function getAlarmSound(kind: AlarmKind, alarmSound: AlarmSound): SoundNam
 
 /** The alarm that must be audible at `nowMs`. The one that fired last wins. */
 export function getRingingAlarm(alarms: Alarm[], nowMs: number): Alarm | null {
-  const ringingAlarms = alarms.filter(({ kind, fireAtMs }) => {
+  const ringingAlarms = alarms.filter(({ kind, fireAtMs, eggs }) => {
     const windowMs = isLoopingAlarm(kind) ? FINISH_RINGING_WINDOW_MS : SHORT_RINGING_WINDOW_MS;
-    return kind !== 'repeat' && fireAtMs <= nowMs && nowMs <= fireAtMs + windowMs;
+    // Moving the clock back must not silence a cook that has finished.
+    const hasFired =
+      fireAtMs <= nowMs || (kind === 'finish' && eggs.some((egg) => egg.state === 'done'));
+    return kind !== 'repeat' && hasFired && nowMs <= fireAtMs + windowMs;
   });
   return ringingAlarms.sort((first, second) => second.fireAtMs - first.fireAtMs)[0] ?? null;
 }
@@ -34,7 +37,7 @@ export function isSystemRinging(
   { delivery, blockers }: AlarmPermissionStatus,
   nowMs: number,
 ): boolean {
-  if (blockers.length > 0) return false;
+  if (blockers.length > 0 || nowMs < alarm.fireAtMs) return false;
   switch (delivery) {
     case 'alarmKit':
       return alarm.kind !== 'chime';

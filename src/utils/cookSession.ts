@@ -21,7 +21,8 @@ function setRemainingSeconds(
     endsAt: getTimestampAfter(remainingSeconds, nowMs),
     pausedRemainingSeconds: cook.state === 'paused' ? remainingSeconds : null,
     eggs: cook.eggs.map((egg) =>
-      egg.state === 'waiting'
+      // Any other egg has a future `addAt` only after the clock has moved back.
+      egg.state === 'waiting' || Date.parse(egg.addAt) > nowMs
         ? { ...egg, addAt: getTimestampAfter(remainingSeconds - egg.cookSeconds, nowMs) }
         : egg,
     ),
@@ -89,9 +90,11 @@ export function pauseCook(cook: CookSession, nowMs: number): CookSession {
 
 export function resumeCook(cook: CookSession, nowMs: number): CookSession {
   if (cook.state !== 'paused') return cook;
-  const remainingSeconds = getRemainingSeconds(cook, nowMs);
-  const runningCook = setRemainingSeconds({ ...cook, state: 'running' }, remainingSeconds, nowMs);
-  return advanceCook(runningCook, nowMs);
+  return setRemainingSeconds(
+    { ...cook, state: 'running' },
+    getRemainingSeconds(cook, nowMs),
+    nowMs,
+  );
 }
 
 /** Eggs in the water cook longer. Waiting eggs go in later and keep their time. */
@@ -111,7 +114,10 @@ export function cancelEggs(cook: CookSession, eggIds: string[], nowMs: number): 
   const eggs = cook.eggs.filter((egg) => !eggIds.includes(egg.id));
   if (eggs.length === 0) return null;
   if (eggs.some((egg) => egg.state !== 'waiting')) return { ...cook, eggs };
-  return advanceCook(setRemainingSeconds({ ...cook, eggs }, getTotalSeconds(eggs), nowMs), nowMs);
+
+  const totalSeconds = getTotalSeconds(eggs);
+  const shortenedCook = setRemainingSeconds({ ...cook, eggs }, totalSeconds, nowMs);
+  return setEggState(shortenedCook, 'due', (egg) => egg.cookSeconds === totalSeconds);
 }
 
 export function dismissAddInAlert(cook: CookSession, eggIds: string[]): CookSession {

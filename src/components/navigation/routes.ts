@@ -24,3 +24,8 @@ export type RouteParams = {
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
 
 export const useAppNavigation = useNavigation<NativeStackNavigationProp<RouteParams>>;
+
+/** Ignores a repeated tap, which would close the previous screen too. */
+export function closeScreen(navigation: { isFocused(): boolean; goBack(): void }): void {
+  if (navigation.isFocused()) navigation.goBack();
+}

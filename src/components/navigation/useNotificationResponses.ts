@@ -3,25 +3,24 @@ import { useEffect } from 'react';
 
 import type { RouteParams } from './routes';
 import { useRuntime } from '../../libs/RuntimeContext';
+import { selectLastResponse } from '../../libs/store/slices/alarmsSlice';
 import { selectCookInProgress } from '../../libs/store/slices/cookSlice';
-import { applyNotificationResponse } from '../../libs/store/thunks/alarmThunks';
+import { useAppSelector } from '../../libs/store/storeHooks';
 
 /** Done needs no navigation: it covers every screen once the cook has finished. */
 export function useNotificationResponses(
   navigation: NavigationContainerRef<RouteParams>,
   isNavigationReady: boolean,
 ): void {
-  const { store, services } = useRuntime();
+  const { store } = useRuntime();
+  const response = useAppSelector(selectLastResponse);
 
   useEffect(() => {
-    if (!isNavigationReady) return;
-    return services.alarmScheduler.addResponseListener((response) => {
-      store.dispatch(applyNotificationResponse(response));
-      if (response.kind === 'test') {
-        navigation.navigate('AlarmTest', undefined, { pop: true });
-      } else if (selectCookInProgress(store.getState())) {
-        navigation.navigate('ActiveCook', undefined, { pop: true });
-      }
-    });
-  }, [isNavigationReady, navigation, services, store]);
+    if (response === null || !isNavigationReady) return;
+    if (response.kind === 'test') {
+      navigation.navigate('AlarmTest', undefined, { pop: true });
+    } else if (selectCookInProgress(store.getState())) {
+      navigation.navigate('ActiveCook', undefined, { pop: true });
+    }
+  }, [isNavigationReady, navigation, response, store]);
 }

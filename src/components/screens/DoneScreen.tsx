@@ -71,6 +71,7 @@ export function DoneScreen({ cook, onStop }: { cook: CookSession; onStop(): void
         <StatusBar barStyle="dark-content" />
         <VerticalGradient topColor={ALARM_GRADIENT[0]} bottomColor={ALARM_GRADIENT[1]} />
         <ScrollScreen
+          footerEdge="clip"
           footer={
             <Button
               ref={stopButtonRef}

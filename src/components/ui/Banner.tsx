@@ -12,6 +12,7 @@ import { useAnnouncement } from '../../libs/hooks/useAnnouncement';
 import type { ColorName } from '../../libs/theme/colors';
 import { createStylesHook } from '../../libs/theme/createStylesHook';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../libs/theme/layout';
+import { CONTROL_MAX_FONT_SCALE } from '../../libs/theme/typography';
 
 const ACCENT_COLORS = {
   hint: 'textSecondary',
@@ -40,11 +41,16 @@ export function Banner({ variant, icon, message, action, onDismiss }: BannerProp
       <Text
         variant="label"
         color={variant === 'hint' ? 'textSecondary' : 'textPrimary'}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         style={styles.message}
       >
         {message}
         {action && (
-          <Text variant="labelStrong" color={variant === 'error' ? 'error' : 'onPrimaryContainer'}>
+          <Text
+            variant="labelStrong"
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+            color={variant === 'error' ? 'error' : 'onPrimaryContainer'}
+          >
             {`\n${action.label}`}
           </Text>
         )}

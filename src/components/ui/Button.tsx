@@ -10,6 +10,7 @@ import type { ColorName } from '../../libs/theme/colors';
 import { createStylesHook } from '../../libs/theme/createStylesHook';
 import { BUTTON_HEIGHT, RADII, SPACING, TOUCH_TARGET_SIZE } from '../../libs/theme/layout';
 import { useTheme } from '../../libs/theme/ThemeContext';
+import { CONTROL_MAX_FONT_SCALE } from '../../libs/theme/typography';
 import type { TextVariant } from '../../libs/theme/typography';
 
 const LABEL_COLORS = {
@@ -23,7 +24,7 @@ const LABEL_COLORS = {
 
 const LABEL_VARIANTS = {
   small: 'labelStrong',
-  regular: 'button',
+  regular: 'bodyLargeStrong',
   large: 'title',
 } satisfies Record<string, TextVariant>;
 
@@ -66,7 +67,13 @@ export function Button({
       {!isLoading && icon && (
         <Icon icon={icon} size={size === 'small' ? 16 : 20} color={labelColor} />
       )}
-      <Text variant={LABEL_VARIANTS[size]} color={labelColor} align="center" style={styles.label}>
+      <Text
+        variant={LABEL_VARIANTS[size]}
+        color={labelColor}
+        align="center"
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

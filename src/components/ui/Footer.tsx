@@ -9,15 +9,23 @@ import { VerticalGradient } from '../illustrations/VerticalGradient';
 /** The scroll view above a footer needs this much bottom padding. */
 export const FOOTER_FADE_HEIGHT = SPACING.md;
 
-/** Holds a screen's main actions at thumb height. Content that scrolls behind it fades out. */
-export function Footer({ children }: { children: ReactNode }): ReactElement {
+export type FooterProps = {
+  /** `fade` blends scrolling content into the theme's background. */
+  edge?: 'fade' | 'clip';
+  children: ReactNode;
+};
+
+/** Holds a screen's main actions at thumb height. */
+export function Footer({ edge = 'fade', children }: FooterProps): ReactElement {
   const { background } = useTheme().colors;
   const paddingBottom = useBottomPadding();
   return (
     <View style={[styles.footer, { paddingBottom }]}>
-      <View style={styles.fade}>
-        <VerticalGradient topColor={background} topOpacity={0} bottomColor={background} />
-      </View>
+      {edge === 'fade' && (
+        <View style={styles.fade}>
+          <VerticalGradient topColor={background} topOpacity={0} bottomColor={background} />
+        </View>
+      )}
       {children}
     </View>
   );

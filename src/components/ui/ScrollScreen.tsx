@@ -2,6 +2,7 @@ import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { FooterProps } from './Footer';
 import { Footer, FOOTER_FADE_HEIGHT } from './Footer';
 import { useBottomPadding } from '../../libs/hooks/useBottomPadding';
 import { SCREEN_MARGIN, SPACING } from '../../libs/theme/layout';
@@ -9,6 +10,7 @@ import { SCREEN_MARGIN, SPACING } from '../../libs/theme/layout';
 type ScrollScreenProps = {
   /** Stays at thumb height while the content scrolls. */
   footer?: ReactNode;
+  footerEdge?: FooterProps['edge'];
   scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -16,6 +18,7 @@ type ScrollScreenProps = {
 
 export function ScrollScreen({
   footer,
+  footerEdge,
   scrollRef,
   contentStyle,
   children,
@@ -32,7 +35,7 @@ export function ScrollScreen({
       >
         {children}
       </ScrollView>
-      {footer && <Footer>{footer}</Footer>}
+      {footer && <Footer edge={footerEdge}>{footer}</Footer>}
     </View>
   );
 }

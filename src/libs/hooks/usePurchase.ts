@@ -24,8 +24,7 @@ export function usePurchase(): Purchase {
     operation: useAppSelector(selectPurchaseOperation),
     outcome,
     isProPurchased: useAppSelector(selectIsProPurchased),
-    // StoreKit reports Ask to Buy only as the outcome of the purchase, not in later queries.
-    isPending: useAppSelector(selectIsPurchasePending) || outcome === 'pending',
+    isPending: useAppSelector(selectIsPurchasePending),
     async startOperation(operation) {
       setOutcome(null);
       setOutcome(await dispatch(runPurchaseOperation(operation)));

@@ -339,7 +339,7 @@ export const en = {
     alarmSection: 'Alarm',
     sound: 'Sound',
     vibration: 'Vibration',
-    chime: 'Chime {{seconds}} s before',
+    chime: 'Chime {{seconds}}\u00A0s before',
     lookSection: 'Look',
     theme: 'Theme',
     seasonalLook: 'Seasonal look',
@@ -387,10 +387,11 @@ export const en = {
       message: 'Too quiet? Turn up the alarm or ringer volume in your phone’s settings.',
     },
     delivery: {
-      alarmKit: 'Yolkpeak uses system alarms, which ring through silent mode and Focus.',
+      alarmKit:
+        'Yolkpeak uses system alarms, which ring through silent mode and Focus. The early chime needs notifications.',
       alarmChannel: 'Yolkpeak rings at your phone’s alarm volume.',
       notification:
-        'Silent mode mutes the alarm unless Yolkpeak is open. So can a Focus that blocks time-sensitive notifications.',
+        'Silent mode mutes the alarm unless Yolkpeak is open. So can a Focus that blocks time-sensitive notifications. On iOS 26 or later, allow Alarms for Yolkpeak in your phone’s settings to ring through both.',
     },
   },
   blocker: {

@@ -343,7 +343,7 @@ export const es: Translations = {
     alarmSection: 'Alarma',
     sound: 'Sonido',
     vibration: 'Vibración',
-    chime: 'Aviso {{seconds}} s antes',
+    chime: 'Aviso {{seconds}}\u00A0s antes',
     lookSection: 'Aspecto',
     theme: 'Tema',
     seasonalLook: 'Estación',
@@ -392,10 +392,10 @@ export const es: Translations = {
     },
     delivery: {
       alarmKit:
-        'Yolkpeak usa alarmas del sistema, que suenan incluso en silencio o con un modo de concentración.',
+        'Yolkpeak usa alarmas del sistema, que suenan incluso en silencio o con un modo de concentración. El aviso previo necesita las notificaciones.',
       alarmChannel: 'Yolkpeak suena con el volumen de alarma del teléfono.',
       notification:
-        'En modo silencio, la alarma solo suena con la app abierta. Un modo de concentración también puede silenciarla.',
+        'En modo silencio, la alarma solo suena con la app abierta. Un modo de concentración también puede silenciarla. Desde iOS 26, permite las alarmas de Yolkpeak en los ajustes del teléfono para evitarlo.',
     },
   },
   blocker: {

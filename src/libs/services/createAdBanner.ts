@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
+import { AD_TIMEOUT_MS } from '../../types/ad';
 import type { Ad, AdBanner } from '../../types/ad';
 
-const AD_TIMEOUT_MS = 3000;
 const MAX_RESPONSE_BYTES = 16_000;
 const MAX_TITLE_LENGTH = 60;
 const MAX_TEXT_LENGTH = 140;

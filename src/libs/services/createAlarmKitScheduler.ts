@@ -2,7 +2,7 @@ import { v5 as uuidV5 } from 'uuid';
 
 import { SOUND_FILE_NAMES } from './soundFiles';
 import type { AlarmKitAlarm, AlarmKitModule } from '../../../modules/yolkpeak-alarm-kit';
-import type { AlarmRequest, AlarmScheduler } from '../../types/alarm';
+import type { AlarmKind, AlarmRequest, AlarmScheduler } from '../../types/alarm';
 
 /** AlarmKit accepts only UUIDs. A fixed namespace maps an id to the same UUID in every process. */
 const ALARM_UUID_NAMESPACE = '689196a3-3dcd-4874-8e28-88e4166b76e8';
@@ -90,31 +90,44 @@ export function createAlarmKitScheduler(
   if (nativeModule === null) return notificationScheduler;
 
   /** Alarms that AlarmKit rejected although authorized. Silent mode mutes their notifications. */
-  const fallbackIds = new Set<string>();
+  const fallbackKindsById = new Map<string, AlarmKind>();
+
+  let finishScheduling: Promise<unknown> = Promise.resolve();
+
+  const routeAlarm: AlarmScheduler['scheduleAlarm'] = async (request) => {
+    if (await isAuthorized(nativeModule)) {
+      await notificationScheduler.cancelAlarm(request.id);
+      // An AlarmKit alarm rings until it is stopped, so only a fallback needs repeats.
+      const isCovered =
+        request.kind === 'repeat'
+          ? ![...fallbackKindsById.values()].includes('finish')
+          : await tryScheduleNativeAlarm(nativeModule, request);
+      if (isCovered) {
+        fallbackKindsById.delete(request.id);
+        return 'scheduled';
+      }
+      fallbackKindsById.set(request.id, request.kind);
+    }
+
+    await cancelNativeAlarm(nativeModule, request.id);
+    return notificationScheduler.scheduleAlarm(request);
+  };
 
   return {
     ...notificationScheduler,
 
     async scheduleAlarm(request) {
       if (request.kind === 'chime') return notificationScheduler.scheduleAlarm(request);
+      // The route of a repeat depends on that of the finish, which is requested just before it.
+      if (request.kind === 'repeat') await Promise.allSettled([finishScheduling]);
 
-      if (await isAuthorized(nativeModule)) {
-        await notificationScheduler.cancelAlarm(request.id);
-        // The finish alarm rings until it is stopped, so it needs no repeats.
-        if (request.kind === 'repeat') return 'scheduled';
-        if (await tryScheduleNativeAlarm(nativeModule, request)) {
-          fallbackIds.delete(request.id);
-          return 'scheduled';
-        }
-        fallbackIds.add(request.id);
-      }
-
-      await cancelNativeAlarm(nativeModule, request.id);
-      return notificationScheduler.scheduleAlarm(request);
+      const scheduling = routeAlarm(request);
+      if (request.kind === 'finish') finishScheduling = scheduling;
+      return scheduling;
     },
 
     async cancelAlarm(id) {
-      fallbackIds.delete(id);
+      fallbackKindsById.delete(id);
       try {
         await cancelNativeAlarm(nativeModule, id);
       } finally {
@@ -123,8 +136,8 @@ export function createAlarmKitScheduler(
     },
 
     async cancelAllAlarms({ retainedIds }) {
-      for (const id of fallbackIds) {
-        if (!retainedIds.includes(id)) fallbackIds.delete(id);
+      for (const id of fallbackKindsById.keys()) {
+        if (!retainedIds.includes(id)) fallbackKindsById.delete(id);
       }
       try {
         await cancelAllNativeAlarms(nativeModule, retainedIds);
@@ -140,7 +153,7 @@ export function createAlarmKitScheduler(
         authorization === 'notDetermined' || notificationStatus.canRequestPermission;
 
       // Notification settings and Focus do not affect AlarmKit.
-      return authorization === 'authorized' && fallbackIds.size === 0
+      return authorization === 'authorized' && fallbackKindsById.size === 0
         ? { delivery: 'alarmKit', blockers: [], canRequestPermission }
         : { ...notificationStatus, canRequestPermission };
     },

@@ -45,7 +45,7 @@ describe('purchasePro', () => {
   it.each([
     ['cancelled', 'cancelled'],
     ['pending', 'pending'],
-    ['deferred', 'pending'],
+    ['deferred', 'deferred'],
     ['unverified', 'failed'],
   ] as const)('maps the sheet result %s to %s', async (sheetResult, expectedStatus) => {
     const { billing } = setUpBilling({ sheetResult });

@@ -1,8 +1,10 @@
 import type { BillingModule, StorePurchase } from '../../../modules/yolkpeak-billing';
 import type { Billing, Ownership, PurchaseResult } from '../../types/billing';
 import type { Unsubscribe } from '../../types/device';
+import { waitWithTimeout } from '../../utils/waitWithTimeout';
 
 const PRO_PRODUCT_ID = 'app.yolkpeak.pro';
+const QUERY_TIMEOUT_MS = 20_000;
 
 const UNAVAILABLE_BILLING: Billing = {
   purchasePro: async () => ({ status: 'unavailable' }),
@@ -34,12 +36,18 @@ function finishPurchases(nativeModule: BillingModule, purchases: StorePurchase[]
   );
 }
 
+/** Resolves to null when `query` fails or times out. */
+async function awaitQuery<Value>(query: Promise<Value>): Promise<Value | null> {
+  const result = await waitWithTimeout(query, QUERY_TIMEOUT_MS).catch(() => null);
+  return result === 'timedOut' ? null : result;
+}
+
 function getDisplayPrice(nativeModule: BillingModule): Promise<string | null> {
-  return nativeModule.getDisplayPrice(PRO_PRODUCT_ID).catch(() => null);
+  return awaitQuery(nativeModule.getDisplayPrice(PRO_PRODUCT_ID));
 }
 
 async function getOwnershipStatus(nativeModule: BillingModule): Promise<Ownership> {
-  const purchases = await nativeModule.getPurchases(PRO_PRODUCT_ID).catch(() => null);
+  const purchases = await awaitQuery(nativeModule.getPurchases(PRO_PRODUCT_ID));
   if (purchases === null) return { status: 'unknown' };
 
   // An empty list can come from an empty cache, so it counts only if a price query succeeds too.
@@ -69,9 +77,8 @@ async function runPurchaseFlow(nativeModule: BillingModule): Promise<PurchaseRes
     case 'alreadyOwned':
       return createPurchaseResult(await getOwnershipStatus(nativeModule), 'alreadyOwned');
     case 'deferred':
-      return { status: 'pending' };
     case 'cancelled':
-      return { status: 'cancelled' };
+      return { status: outcome };
   }
 }
 

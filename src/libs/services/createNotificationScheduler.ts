@@ -37,6 +37,8 @@ function createNotificationContent(request: AlarmRequest): NotificationContentIn
     body: request.body,
     data: { kind: request.kind } satisfies NotificationData,
     sound: SOUND_FILE_NAMES[request.sound],
+    // On Android, dismissal by a tap would end the sound before Stop.
+    autoDismiss: false,
     interruptionLevel: 'timeSensitive',
     ...(request.stopLabel !== null && { categoryIdentifier: request.kind }),
     // Android 7 has no channels, and reads the priority and vibration from the content.

@@ -6,10 +6,10 @@ const SEMIBOLD_FONT = 'Figtree_600SemiBold';
 
 type TextPreset = { style: TextStyle; maxFontScale: number };
 
-/** Limit for text in the bars that never scroll, which must leave room for the content. */
+/** Limit for text in the bars that never scroll. */
 export const BAR_MAX_FONT_SCALE = 1.3;
 
-/** Limit for text in controls whose width is a fixed share of the screen. */
+/** Limit for text in buttons, banners and other controls, which must leave room for the content. */
 export const CONTROL_MAX_FONT_SCALE = 1.4;
 
 function createTextPreset(fontFamily: string, fontSize: number, lineHeight: number): TextPreset {
@@ -41,7 +41,6 @@ export const TEXT_PRESETS = {
   headline: createDisplayPreset(36, 41, 1.25),
   title: createDisplayPreset(24, 30, 1.6),
   heading: createDisplayPreset(21, 26, 1.7),
-  button: { ...createTextPreset(SEMIBOLD_FONT, 18, 23), maxFontScale: CONTROL_MAX_FONT_SCALE },
   bodyLarge: createTextPreset(REGULAR_FONT, 18, 25),
   bodyLargeStrong: createTextPreset(SEMIBOLD_FONT, 18, 23),
   body: createTextPreset(REGULAR_FONT, 16, 22),

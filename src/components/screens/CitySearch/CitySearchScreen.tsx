@@ -12,6 +12,7 @@ import { SCREEN_MARGIN, SPACING } from '../../../libs/theme/layout';
 import type { City } from '../../../types/city';
 import type { Language } from '../../../types/device';
 import { searchCities } from '../../../utils/searchCities';
+import { closeScreen } from '../../navigation/routes';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { KeyboardAvoidingScreen } from '../../ui/KeyboardAvoidingScreen';
@@ -48,7 +49,7 @@ export function CitySearchScreen({ navigation }: ScreenProps<'CitySearch'>): Rea
           variant="tonal"
           size="small"
           label={t('city.enterManually')}
-          onPress={() => navigation.goBack()}
+          onPress={() => closeScreen(navigation)}
         />
       </View>
     );

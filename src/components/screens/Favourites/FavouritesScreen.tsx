@@ -16,6 +16,7 @@ import { useAppDispatch, useAppSelector } from '../../../libs/store/storeHooks';
 import type { Favourite } from '../../../types/favourite';
 import { FavouriteNameSheet } from '../../cook/FavouriteNameSheet';
 import { useStartCook } from '../../cook/useStartCook';
+import { closeScreen } from '../../navigation/routes';
 import type { ScreenProps } from '../../navigation/routes';
 import { EmptyState } from '../../ui/EmptyState';
 import { UndoSnackbar } from '../../ui/UndoSnackbar';
@@ -65,7 +66,7 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): Rea
           icon={Heart}
           title={t('favourites.emptyTitle')}
           message={t('favourites.emptyMessage')}
-          action={{ label: t('common.goToTimer'), onPress: () => navigation.goBack() }}
+          action={{ label: t('common.goToTimer'), onPress: () => closeScreen(navigation) }}
         />
       )}
       {deletion && (

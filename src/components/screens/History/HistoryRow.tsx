@@ -1,18 +1,16 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../../libs/hooks/useFormatters';
 import { useScreenSize } from '../../../libs/hooks/useScreenSize';
 import { formatEggSpec, formatEntryTitle, joinDetails } from '../../../libs/i18n/eggText';
+import { RADII } from '../../../libs/theme/layout';
 import type { EggSpec } from '../../../types/egg';
 import type { HistoryEntry } from '../../../types/history';
 import { SavedEggRow } from '../../cook/SavedEggRow';
 import { Button } from '../../ui/Button';
-
-/** On a narrow screen, the button's label takes two lines to leave room for the details. */
-const NARROW_BUTTON_WIDTH = 72;
 
 export type HistoryRowProps = {
   entry: HistoryEntry;
@@ -30,7 +28,8 @@ export const HistoryRow = memo(function HistoryRow({
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { isNarrow } = useScreenSize();
-  const { fontScale } = useWindowDimensions();
+  // Two lines leave room for the details on a narrow screen.
+  const cookAgainLabel = t('history.cookAgain').replace(' ', isNarrow ? '\n' : ' ');
   const cookDetails = joinDetails(
     formatters.formatClockTime(Date.parse(entry.finishedAt)),
     entry.rating ? t(`rating.${entry.rating}`) : formatters.formatAltitude(entry.altitudeM),
@@ -46,13 +45,18 @@ export const HistoryRow = memo(function HistoryRow({
         <Button
           variant="tonal"
           size="small"
-          label={t('history.cookAgain')}
+          label={cookAgainLabel}
+          accessibilityHint={formatEntryTitle(t, entry)}
           onPress={() => onStart([entry.spec])}
-          style={isNarrow && { maxWidth: NARROW_BUTTON_WIDTH * fontScale, paddingHorizontal: 8 }}
+          style={isNarrow && styles.narrowButton}
         />
       }
       onPress={() => onOpen(entry)}
       onDelete={() => onDelete(entry)}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  narrowButton: { minWidth: 64, paddingHorizontal: 10, borderRadius: RADII.control },
 });

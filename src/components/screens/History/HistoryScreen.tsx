@@ -13,6 +13,7 @@ import {
 import { useAppDispatch, useAppSelector } from '../../../libs/store/storeHooks';
 import type { HistoryEntry } from '../../../types/history';
 import { useStartCook } from '../../cook/useStartCook';
+import { closeScreen } from '../../navigation/routes';
 import type { ScreenProps } from '../../navigation/routes';
 import { EmptyState } from '../../ui/EmptyState';
 import { UndoSnackbar } from '../../ui/UndoSnackbar';
@@ -47,7 +48,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
           icon={HistoryIcon}
           title={t('history.emptyTitle')}
           message={t('history.emptyMessage')}
-          action={{ label: t('common.goToTimer'), onPress: () => navigation.goBack() }}
+          action={{ label: t('common.goToTimer'), onPress: () => closeScreen(navigation) }}
         />
       )}
       {deletion && (

@@ -1,37 +1,18 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAd } from './useAd';
 import { useServices } from '../../../libs/RuntimeContext';
-import { selectIsOwnershipChecked } from '../../../libs/store/slices/purchaseSlice';
-import { useAppSelector } from '../../../libs/store/storeHooks';
 import { createStylesHook } from '../../../libs/theme/createStylesHook';
 import { RADII, SPACING } from '../../../libs/theme/layout';
 import { BAR_MAX_FONT_SCALE } from '../../../libs/theme/typography';
-import type { Ad } from '../../../types/ad';
 import { useAppNavigation } from '../../navigation/routes';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-
-/** Waits for the ownership check, so that a Pro user causes no request even after a reinstall. */
-function useAd(): Ad | 'loading' | null {
-  const { adBanner } = useServices();
-  const isOwnershipChecked = useAppSelector(selectIsOwnershipChecked);
-  const [ad, setAd] = useState<Ad | 'loading' | null>('loading');
-
-  useEffect(() => {
-    if (!isOwnershipChecked) return;
-    const controller = new AbortController();
-    void adBanner.loadAd(controller.signal).then(setAd);
-    return () => controller.abort();
-  }, [adBanner, isOwnershipChecked]);
-
-  return ad;
-}
 
 /** Keeps its space while loading, so that an ad never appears where Start was. */
 export function AdSlot(): ReactElement | null {

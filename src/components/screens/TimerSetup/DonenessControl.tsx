@@ -55,7 +55,7 @@ export function DonenessControl({
           <Text
             variant={isNarrow ? 'caption' : 'label'}
             color="textSecondary"
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={isNarrow ? 1 : BAR_MAX_FONT_SCALE}
             style={styles.description}
           >
             {specs.length === 1 && t(`doneness.${doneness}.description`)}

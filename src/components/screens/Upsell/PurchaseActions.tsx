@@ -62,7 +62,7 @@ export function PurchaseActions({
       <Button
         label={t(price.isLoading ? 'pro.loadingPrice' : 'pro.purchase')}
         isLoading={price.isLoading || purchase.operation === 'purchase'}
-        disabled={isBusy || isStoreUnavailable || purchase.isPending}
+        disabled={isBusy || isStoreUnavailable || purchase.outcome === 'pending'}
         onPress={() => purchase.startOperation('purchase')}
       />
       {isTrialAvailable && (

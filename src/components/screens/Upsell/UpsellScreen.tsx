@@ -16,6 +16,7 @@ import { DONENESS_PRESETS_C } from '../../../utils/doneness';
 import { EggCrossSection } from '../../illustrations/EggCrossSection';
 import { MountainScene } from '../../illustrations/MountainScene';
 import { Sky } from '../../illustrations/Sky';
+import { closeScreen } from '../../navigation/routes';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { FittedSquare } from '../../ui/FittedSquare';
@@ -35,7 +36,7 @@ export function UpsellScreen({ navigation }: ScreenProps<'Upsell'>): ReactElemen
   useAnnouncement(purchase.isProPurchased ? t('pro.unlockedTitle') : null);
 
   function closeUpsell(): void {
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen(navigation);
   }
 
   function formatSubtitle(): string {

@@ -2,6 +2,7 @@ import { createChangePredicate } from './createChangePredicate';
 import type { Alarm } from '../../../types/alarm';
 import { getPendingAlarms } from '../../../utils/alarmSchedule';
 import { createSerialTask } from '../../../utils/createSerialTask';
+import { waitWithTimeout } from '../../../utils/waitWithTimeout';
 import { createAlarmRequest } from '../../i18n/createAlarmRequest';
 import { alarmSyncRequested, cookStarted } from '../actions';
 import { selectRequiredAlarms } from '../selectors/alarmSelectors';
@@ -58,22 +59,30 @@ export function addAlarmSyncListener({
     store.dispatch(permissionStatusRead(await alarmScheduler.getPermissionStatus()));
   }
 
-  const syncAlarms = createSerialTask(async () => {
-    const timeout = setTimeout(() => store.dispatch(schedulingFailed()), SYNC_TIMEOUT_MS);
-    const alarms = selectRequiredAlarms(store.getState());
-
+  async function applyAlarms(alarms: Alarm[]): Promise<void> {
     // The calls affect different alarms, and a failure of one must not prevent the others.
     const [schedulingResult, cancellationResult] = await Promise.allSettled([
       // Scheduling comes first, because a fallback from AlarmKit changes the reported delivery.
       scheduleAlarms(alarms).then(readPermissionStatus),
       alarmScheduler.cancelAllAlarms({ retainedIds: alarms.map(({ id }) => id) }),
     ]);
-    clearTimeout(timeout);
 
     if (schedulingResult.status === 'rejected') store.dispatch(schedulingFailed());
     shouldRetry =
       cancellationResult.status === 'rejected' ||
       selectAlarmState(store.getState()).hasSchedulingFailed;
+  }
+
+  const syncAlarms = createSerialTask(async () => {
+    const alarms = selectRequiredAlarms(store.getState());
+    const run = applyAlarms(alarms);
+    if ((await waitWithTimeout(run, SYNC_TIMEOUT_MS)) !== 'timedOut') return;
+
+    store.dispatch(schedulingFailed());
+    // The queue moves on, so this run can still overwrite the result of a later one.
+    void run.then(() => {
+      if (selectRequiredAlarms(store.getState()) !== alarms) store.dispatch(alarmSyncRequested());
+    });
   });
 
   const haveAlarmsChanged = createChangePredicate(

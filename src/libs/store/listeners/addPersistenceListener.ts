@@ -32,11 +32,7 @@ export function addPersistenceListener(
       }
     }
 
-    const hadWriteFailed = hasWriteFailed;
     hasWriteFailed = failedSliceNames.length > 0;
-    if (hasWriteFailed !== hadWriteFailed) {
-      store.dispatch(noticeRaised(hasWriteFailed ? 'writeFailed' : 'writeRecovered'));
-    }
   });
 
   startListening({
@@ -45,11 +41,16 @@ export function addPersistenceListener(
       STORED_SLICE_NAMES.some((name) => state[name] !== previousState[name]),
     async effect(_action, listener) {
       listener.cancelActiveListeners();
+      const hadWriteFailed = hasWriteFailed;
       await writeChangedSlices();
+      if (!hasWriteFailed && !hadWriteFailed) return;
+
+      if (hasWriteFailed) store.dispatch(noticeRaised('writeFailed'));
       while (hasWriteFailed) {
         await listener.delay(RETRY_DELAY_MS);
         await writeChangedSlices();
       }
+      store.dispatch(noticeRaised('writeRecovered'));
     },
   });
 }

@@ -2,10 +2,11 @@ import { createChangePredicate } from './createChangePredicate';
 import { getAlarmSound, isLoopingAlarm } from '../../../utils/alarmRinging';
 import {
   selectInAppAlarm,
+  selectRingingAlarm,
   selectVibratingAlarm,
   selectShouldNotificationSound,
 } from '../selectors/alarmSelectors';
-import { selectPreviewSound } from '../slices/alarmsSlice';
+import { previewSoundChanged, selectPreviewSound } from '../slices/alarmsSlice';
 import { noticeRaised } from '../slices/noticeSlice';
 import { selectSettings } from '../slices/settingsSlice';
 import type { ListenerContext } from '../storeTypes';
@@ -13,6 +14,13 @@ import type { ListenerContext } from '../storeTypes';
 /** Sounds and vibrates in the foreground, from one sound source at a time. */
 export function addRingingListeners({ store, services, startListening }: ListenerContext): void {
   const { alarmScheduler, haptics, soundPlayer } = services;
+
+  startListening({
+    predicate: createChangePredicate((state) => selectRingingAlarm(state)?.id),
+    effect() {
+      store.dispatch(previewSoundChanged(null));
+    },
+  });
 
   startListening({
     predicate: createChangePredicate(selectShouldNotificationSound),

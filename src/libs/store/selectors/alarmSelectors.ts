@@ -18,7 +18,7 @@ export const selectRequiredAlarms = createSelector(
 );
 
 /** Null in the background, where only the system can ring. */
-function selectRingingAlarm(state: RootState): Alarm | null {
+export function selectRingingAlarm(state: RootState): Alarm | null {
   if (!selectIsForeground(state)) return null;
   return getRingingAlarm(selectRequiredAlarms(state), selectAdvancedAtMs(state));
 }

@@ -1,7 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
-import type { AlarmPermissionStatus } from '../../../types/alarm';
+import { finishAlarmStopped } from './cookSlice';
+import type { AlarmPermissionStatus, NotificationResponse } from '../../../types/alarm';
 import type { AlarmSound } from '../../../types/sound';
 import { floorToSecond, SECOND_MS } from '../../../utils/time';
 import { cookStarted } from '../actions';
@@ -17,6 +18,7 @@ type AlarmsState = {
   scheduledAlarmIds: string[];
   testAlarmAtMs: number | null;
   previewSound: AlarmSound | null;
+  lastResponse: NotificationResponse | null;
 };
 
 const initialState: AlarmsState = {
@@ -26,6 +28,7 @@ const initialState: AlarmsState = {
   scheduledAlarmIds: [],
   testAlarmAtMs: null,
   previewSound: null,
+  lastResponse: null,
 };
 
 export const alarmsSlice = createSlice({
@@ -48,22 +51,30 @@ export const alarmsSlice = createSlice({
     testAlarmStarted(state, { payload: nowMs }: PayloadAction<number>) {
       state.testAlarmAtMs ??= floorToSecond(nowMs) + TEST_ALARM_DELAY_SECONDS * SECOND_MS;
     },
-    previewSoundChanged(state, { payload }: PayloadAction<AlarmSound | null>) {
-      state.previewSound = payload;
-    },
     testAlarmStopped(state) {
       state.testAlarmAtMs = null;
     },
+    responseReceived(state, { payload }: PayloadAction<NotificationResponse>) {
+      state.lastResponse = payload;
+    },
+    previewSoundChanged(state, { payload }: PayloadAction<AlarmSound | null>) {
+      state.previewSound = payload;
+    },
   },
   extraReducers(builder) {
-    builder.addCase(cookStarted, (state) => {
-      state.isRequestingPermission = state.permissionStatus?.canRequestPermission ?? false;
-    });
+    builder
+      .addCase(cookStarted, (state) => {
+        state.isRequestingPermission = state.permissionStatus?.canRequestPermission ?? false;
+      })
+      .addCase(finishAlarmStopped, (state) => {
+        state.testAlarmAtMs = null;
+      });
   },
   selectors: {
     selectAlarmState: (state) => state,
     selectPermissionStatus: (state) => state.permissionStatus,
     selectTestAlarmAtMs: (state) => state.testAlarmAtMs,
+    selectLastResponse: (state) => state.lastResponse,
     selectPreviewSound: (state) => state.previewSound,
   },
 });
@@ -76,6 +87,12 @@ export const {
   testAlarmStarted,
   testAlarmStopped,
   previewSoundChanged,
+  responseReceived,
 } = alarmsSlice.actions;
-export const { selectAlarmState, selectPermissionStatus, selectTestAlarmAtMs, selectPreviewSound } =
-  alarmsSlice.selectors;
+export const {
+  selectAlarmState,
+  selectPermissionStatus,
+  selectTestAlarmAtMs,
+  selectPreviewSound,
+  selectLastResponse,
+} = alarmsSlice.selectors;

@@ -17,7 +17,10 @@ export const historySlice = createSlice({
     },
     historyEntryRestored(state, { payload }: PayloadAction<{ item: HistoryEntry; index: number }>) {
       if (state.entries.some((entry) => entry.id === payload.item.id)) return;
-      state.entries.splice(payload.index, 0, payload.item);
+      // The cook can have been rated through another of its eggs since the deletion.
+      const { rating } =
+        state.entries.find(({ cookId }) => cookId === payload.item.cookId) ?? payload.item;
+      state.entries.splice(payload.index, 0, { ...payload.item, rating });
       state.entries.splice(MAX_HISTORY_ENTRY_COUNT);
     },
   },

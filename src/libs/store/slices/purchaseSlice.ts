@@ -17,8 +17,10 @@ export type PurchaseOutcome =
 
 type PurchaseState = {
   operation: PurchaseOperation | null;
-  /** A purchase awaits approval or payment. */
+  /** The store reports a purchase that awaits payment. */
   isPending: boolean;
+  /** A purchase awaits Ask to Buy approval. The store never reports a refusal. */
+  isDeferred: boolean;
   /** Whether the first ownership check since launch has ended, with any result. */
   isOwnershipChecked: boolean;
   /** Counts confirmations, so that the result of an older, slower query can be discarded. */
@@ -28,6 +30,7 @@ type PurchaseState = {
 const initialState: PurchaseState = {
   operation: null,
   isPending: false,
+  isDeferred: false,
   isOwnershipChecked: false,
   ownershipRevision: 0,
 };
@@ -39,6 +42,9 @@ export const purchaseSlice = createSlice({
     purchaseOperationChanged(state, { payload }: PayloadAction<PurchaseOperation | null>) {
       state.operation = payload;
     },
+    purchaseDeferred(state) {
+      state.isDeferred = true;
+    },
     ownershipChecked(state) {
       state.isOwnershipChecked = true;
     },
@@ -46,18 +52,20 @@ export const purchaseSlice = createSlice({
   extraReducers(builder) {
     builder.addCase(ownershipConfirmed, (state, { payload: status }) => {
       state.isPending = status === 'pending';
+      if (status === 'owned') state.isDeferred = false;
       state.ownershipRevision += 1;
     });
   },
   selectors: {
     selectPurchaseOperation: (state) => state.operation,
-    selectIsPurchasePending: (state) => state.isPending,
+    selectIsPurchasePending: (state) => state.isPending || state.isDeferred,
     selectIsOwnershipChecked: (state) => state.isOwnershipChecked,
     selectOwnershipRevision: (state) => state.ownershipRevision,
   },
 });
 
-export const { purchaseOperationChanged, ownershipChecked } = purchaseSlice.actions;
+export const { purchaseOperationChanged, purchaseDeferred, ownershipChecked } =
+  purchaseSlice.actions;
 export const {
   selectPurchaseOperation,
   selectIsPurchasePending,

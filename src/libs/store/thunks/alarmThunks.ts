@@ -1,7 +1,7 @@
 import type { AlarmBlocker, NotificationResponse } from '../../../types/alarm';
 import { alarmSyncRequested } from '../actions';
 import { selectRequiredAlarms } from '../selectors/alarmSelectors';
-import { selectPermissionStatus, testAlarmStopped } from '../slices/alarmsSlice';
+import { responseReceived, selectPermissionStatus, testAlarmStopped } from '../slices/alarmsSlice';
 import { addInAlertDismissed, finishAlarmStopped } from '../slices/cookSlice';
 import type { AppThunk } from '../storeTypes';
 import { advanceTime, applyAtCurrentTime } from './timeThunks';
@@ -31,6 +31,7 @@ export function openBlockerSettings(blocker: AlarmBlocker): AppThunk<Promise<voi
 export function applyNotificationResponse(response: NotificationResponse): AppThunk {
   return (dispatch, getState) => {
     dispatch(advanceTime());
+    dispatch(responseReceived(response));
     const alarm = selectRequiredAlarms(getState()).find(({ id }) => id === response.id);
     if (response.action !== 'stop' || alarm === undefined) return;
 

@@ -4,6 +4,7 @@ import { selectIsProPurchased } from '../slices/entitlementSlice';
 import { noticeRaised } from '../slices/noticeSlice';
 import {
   ownershipChecked,
+  purchaseDeferred,
   purchaseOperationChanged,
   selectOwnershipRevision,
   selectPurchaseOperation,
@@ -66,6 +67,9 @@ function purchasePro(): AppThunk<Promise<PurchaseOutcome>> {
       dispatch(applyOwnership({ status: 'owned', purchaseToken: result.purchaseToken }));
     } else if (result.status === 'pending') {
       dispatch(applyOwnership({ status: 'pending' }));
+    } else if (result.status === 'deferred') {
+      dispatch(purchaseDeferred());
+      return 'pending';
     }
     return result.status;
   };
