@@ -21,7 +21,7 @@ module.exports = defineConfig([
     rules: {
       ...typescriptEslint.configs.strict.at(-1).rules,
       '@typescript-eslint/consistent-type-imports': 'error',
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.wav$'] }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(txt|wav)$'] }],
       'import/order': [
         'error',
         {
@@ -36,7 +36,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.ts', '{src,dev,modules,plugins,scripts}/**/*.{ts,tsx}'],
+    files: ['*.ts', '{src,bench,dev,modules,scripts}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.{ts,tsx}'],
     languageOptions: { parserOptions: { project: './tsconfig.json' } },
     rules: {

@@ -60,6 +60,7 @@ export const SCENARIOS = {
   'location-no-altitude': () => createLocationFailureScenario('noAltitude'),
   'location-out-of-range': () => createLocationFailureScenario('outOfRange'),
   'location-error': () => createLocationFailureScenario('error'),
+  'city-data-unreadable': () => ({ cityData: '' }),
 
   // Timer Setup
   free: () => createFreeScenario(),

@@ -50,6 +50,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'city-empty': ['first-run', ...OPEN_CITY_SEARCH],
   'city-results': ['first-run', ...OPEN_CITY_SEARCH, { type: 'san' }],
   'city-no-match': ['first-run', ...OPEN_CITY_SEARCH, { type: 'zzzz' }],
+  'city-unreadable': ['city-data-unreadable', ...OPEN_CITY_SEARCH],
   'city-selected': ['first-run', ...OPEN_CITY_SEARCH, { type: 'bogota' }, { tapText: 'Bogotá' }],
 
   'setup-free': ['free'],

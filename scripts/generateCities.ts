@@ -6,9 +6,8 @@ import { fetchPlaceLines, fetchRegionNames } from './cities/fetchGeoNames';
 import { parsePlace } from './cities/parsePlace';
 import { selectCities } from './cities/selectCities';
 
-const OUTPUT_PATH = path.join(__dirname, '../assets/data/cities.json');
+const OUTPUT_PATH = path.join(__dirname, '../assets/data/cities.txt');
 
 const cities = selectCities(fetchPlaceLines().map(parsePlace));
-const tables = encodeCityTables(cities, fetchRegionNames());
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(tables, null, 2)}\n`);
+writeFileSync(OUTPUT_PATH, encodeCityTables(cities, fetchRegionNames()));
 console.log(`Wrote ${cities.length} cities`);

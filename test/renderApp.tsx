@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { CITY_DATA } from './cityData';
 import { createFreeScenario } from '../dev/scenarioBuilders';
 import { createFakeServices } from './fakes/createFakeServices';
 import type { FakeServices, Scenario } from './fakes/createFakeServices';
@@ -31,7 +32,11 @@ export async function terminateApp(): Promise<void> {
 /** Alarms are delivered as on the preset's platform, without AlarmKit, unless `scenario` differs. */
 export function createPlatformFakes(scenario: Scenario): FakeServices {
   const delivery = Platform.OS === 'android' ? 'alarmChannel' : 'notification';
-  return createFakeServices({ ...scenario, alarms: { delivery, ...scenario.alarms } });
+  return createFakeServices({
+    cityData: CITY_DATA,
+    ...scenario,
+    alarms: { delivery, ...scenario.alarms },
+  });
 }
 
 export async function renderApp(scenario = createFreeScenario()): Promise<FakeServices> {

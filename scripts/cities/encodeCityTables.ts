@@ -1,6 +1,5 @@
 import aliases from './aliases.json';
 import type { SelectedCity } from './selectCities';
-import type { CityTables } from '../../src/types/city';
 
 type Field = string | number | null | undefined;
 
@@ -21,10 +20,7 @@ const SPELLING_VARIANTS: [pattern: RegExp, replacement: string][] = [
 ];
 
 function encodeTable(rows: Field[][]): string {
-  return rows
-    .map((fields) => fields.join('|').replace(/\|+$/, ''))
-    .map((line) => line.replace(/%|[^ -~]/gu, encodeURIComponent))
-    .join('\n');
+  return rows.map((fields) => fields.join('|').replace(/\|+$/, '')).join('\n');
 }
 
 function createCountryRow(countryCode: string): Field[] {
@@ -65,17 +61,13 @@ function createCityRow(city: SelectedCity, regionCodes: string[]): Field[] {
   ];
 }
 
-export function encodeCityTables(
-  cities: SelectedCity[],
-  regionNames: Map<string, string>,
-): CityTables {
+export function encodeCityTables(cities: SelectedCity[], regionNames: Map<string, string>): string {
   const countryCodes = [...new Set(cities.map((city) => city.countryCode))];
   const regionCodes = [...new Set(cities.map((city) => city.regionCode))];
-  return {
-    countries: encodeTable(countryCodes.map(createCountryRow)),
-    regions: encodeTable(
-      regionCodes.map((code) => createRegionRow(code, regionNames.get(code), countryCodes)),
-    ),
-    cities: encodeTable(cities.map((city) => createCityRow(city, regionCodes))),
-  };
+  const tables = [
+    countryCodes.map(createCountryRow),
+    regionCodes.map((code) => createRegionRow(code, regionNames.get(code), countryCodes)),
+    cities.map((city) => createCityRow(city, regionCodes)),
+  ];
+  return `${tables.map(encodeTable).join('\n\n')}\n`;
 }

@@ -23,4 +23,6 @@ export type Services = {
   createId(): string;
   focusScreenReader(element: HostInstance): void;
   getDeviceLocale(): DeviceLocale;
+  /** The text of assets/data/cities.txt. */
+  readCityData(): Promise<string>;
 };

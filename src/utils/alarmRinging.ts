@@ -3,7 +3,7 @@ import type { Alarm, AlarmKind, AlarmPermissionStatus } from '../types/alarm';
 import type { AlarmSound, SoundName } from '../types/sound';
 
 /** Opening the app later than this after the finish shows Done in silence. */
-export const FINISH_RINGING_WINDOW_MS = 5 * MINUTE_MS;
+const FINISH_RINGING_WINDOW_MS = 5 * MINUTE_MS;
 const SHORT_RINGING_WINDOW_MS = 5 * SECOND_MS;
 
 /** The last repeat starts 90 s after the finish and plays for less than 30 s. */

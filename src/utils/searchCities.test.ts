@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 
+import { parseCityIndex } from './parseCityIndex';
 import { searchCities } from './searchCities';
-import { loadCityIndex } from '../libs/loadCityIndex';
+import { CITY_DATA } from '../../test/cityData';
 import type { CityIndex } from '../types/city';
 
-const bundledIndex = loadCityIndex('en');
+const bundledIndex = parseCityIndex(CITY_DATA, 'en');
 
 function createIndex(namesByPopulation: string[]): CityIndex {
   return namesByPopulation.map((name, id) => ({
@@ -23,6 +24,11 @@ describe('ranking', () => {
     const index = createIndex(['new york', 'yorkton', 'york']);
 
     expect(searchNames(index, 'york')).toEqual(['york', 'yorkton', 'new york']);
+  });
+
+  test('ranks a displayed name above a name in another language', () => {
+    // Saint Petersburg is larger, and its Spanish name is San Petersburgo.
+    expect(searchNames(bundledIndex, 'san')[0]).toBe('Santiago');
   });
 
   test('keeps the population order among equal matches', () => {

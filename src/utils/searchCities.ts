@@ -5,12 +5,19 @@ const MAX_RESULT_COUNT = 30;
 /** Bounds the work for pasted text. */
 const MAX_QUERY_LENGTH = 100;
 
-/** Lists exact, then prefix, then word-prefix matches. An entry can occur in several of them. */
+/** Lists matches from best to worst. An entry can occur more than once. */
 function matchName(entries: CityIndex, prefix: string): CityIndexEntry[] {
-  const patterns = [`| ${prefix.trimEnd()} |`, `| ${prefix}`, ` ${prefix}`];
-  return patterns.flatMap((pattern) =>
-    entries.filter((entry) => entry.searchNames.includes(pattern)).slice(0, MAX_RESULT_COUNT),
-  );
+  const wholeName = `| ${prefix.trimEnd()} |`;
+  const namePrefix = `| ${prefix}`;
+  const wordPrefix = ` ${prefix}`;
+  const predicates: ((entry: CityIndexEntry) => boolean)[] = [
+    ({ searchNames }) => searchNames.includes(wholeName),
+    // The displayed name outranks the others.
+    ({ searchNames }) => searchNames.startsWith(namePrefix),
+    ({ searchNames }) => searchNames.includes(namePrefix),
+    ({ searchNames }) => searchNames.includes(wordPrefix),
+  ];
+  return predicates.flatMap((predicate) => entries.filter(predicate).slice(0, MAX_RESULT_COUNT));
 }
 
 /** `nameWords` must be complete words of a name; `areaWords` can be prefixes, as in "denver co". */

@@ -90,3 +90,10 @@ test('credits GeoNames', async () => {
 
   expect(screen.getByText(/GeoNames.*CC BY 4\.0/)).toBeVisible();
 });
+
+test('unreadable city data is explained, and manual entry is offered', async () => {
+  await searchCity('denver', { cityData: '' });
+
+  expect(screen.getByRole('heading', { name: 'Couldn’t open the city list' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Enter altitude by hand' })).toBeVisible();
+});

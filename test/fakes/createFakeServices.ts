@@ -27,6 +27,7 @@ export type Scenario = {
   billing?: Partial<FakeBillingBehaviour>;
   ad?: Ad | null;
   locale?: Partial<DeviceLocale>;
+  cityData?: string;
 };
 
 export type FakeServices = Services & {
@@ -74,6 +75,7 @@ export function createFakeServices(scenario: Scenario = {}): FakeServices {
     createId: () => `id${++idCount}`,
     focusScreenReader() {},
     getDeviceLocale: () => ({ ...locale }),
+    readCityData: async () => scenario.cityData ?? '',
     billingModule,
     locale,
   };

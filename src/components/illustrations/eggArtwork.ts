@@ -5,7 +5,7 @@ import { MAX_WEIGHT_G } from '../../types/egg';
 import { getWeightG } from '../../utils/cookTime';
 import { getDoneness } from '../../utils/doneness';
 
-export const EGG_WIDTH = 200;
+const EGG_WIDTH = 200;
 export const EGG_HEIGHT = 254;
 export const EGG_VIEW_BOX = `0 0 ${EGG_WIDTH} ${EGG_HEIGHT}`;
 export const EGG_OUTLINE =

@@ -134,6 +134,8 @@ export const en = {
     hint: 'Search for your city, or the nearest big one. It works offline.',
     noMatchTitle: 'No city by that name',
     noMatchMessage: 'Try a larger city nearby, or enter your altitude yourself.',
+    loadFailedTitle: 'Couldn’t open the city list',
+    loadFailedMessage: 'Go back and try again, or enter your altitude yourself.',
     enterManually: 'Enter altitude by hand',
     credit: 'City data adapted from GeoNames (geonames.org), CC BY 4.0.',
   },

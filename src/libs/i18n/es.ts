@@ -136,6 +136,8 @@ export const es: Translations = {
     hint: 'Busca tu ciudad o la más grande que tengas cerca. Funciona sin conexión.',
     noMatchTitle: 'No encontramos esa ciudad',
     noMatchMessage: 'Prueba con una más grande que esté cerca, o escribe tu altitud.',
+    loadFailedTitle: 'No se pudo abrir la lista',
+    loadFailedMessage: 'Vuelve e inténtalo de nuevo, o escribe tu altitud.',
     enterManually: 'Escribir la altitud a mano',
     credit: 'Datos de ciudades adaptados de GeoNames (geonames.org), CC BY 4.0.',
   },

@@ -15,6 +15,7 @@ import { createStorage } from './createStorage';
 import { createSystemUi } from './createSystemUi';
 import { focusScreenReader } from './focusScreenReader';
 import { getDeviceLocale } from './getDeviceLocale';
+import { readCityData } from './readCityData';
 import { getAlarmKitModule } from '../../../modules/yolkpeak-alarm-kit';
 import { getBillingModule } from '../../../modules/yolkpeak-billing';
 import type { Services } from '../../types/services';
@@ -36,5 +37,6 @@ export function createDeviceServices(): Services {
     createId,
     focusScreenReader,
     getDeviceLocale,
+    readCityData,
   };
 }

@@ -1,16 +1,13 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CityRow } from './CityRow';
+import { useCityIndex } from './useCityIndex';
 import { useBottomPadding } from '../../../libs/hooks/useBottomPadding';
-import { loadCityIndex } from '../../../libs/loadCityIndex';
-import { selectLocale } from '../../../libs/store/slices/deviceSlice';
-import { useAppSelector } from '../../../libs/store/storeHooks';
 import { SCREEN_MARGIN, SPACING } from '../../../libs/theme/layout';
 import type { City } from '../../../types/city';
-import type { Language } from '../../../types/device';
 import { searchCities } from '../../../utils/searchCities';
 import { closeScreen } from '../../navigation/routes';
 import type { ScreenProps } from '../../navigation/routes';
@@ -22,28 +19,31 @@ import { TextField } from '../../ui/TextField';
 export function CitySearchScreen({ navigation }: ScreenProps<'CitySearch'>): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
-  // Null in the first render, so that the screen opens before the index is built.
-  const language = useDeferredValue<Language | null>(useAppSelector(selectLocale).language, null);
-  const cityIndex = useMemo(() => (language ? loadCityIndex(language) : []), [language]);
+  const cityIndex = useCityIndex();
   const [query, setQuery] = useState('');
-  const cities = useMemo(() => searchCities(cityIndex, query), [cityIndex, query]);
+  const cities = useMemo(
+    () => (typeof cityIndex === 'string' ? [] : searchCities(cityIndex, query)),
+    [cityIndex, query],
+  );
   const selectCity = useCallback(
     (city: City) => navigation.popTo('Altitude', { city }),
     [navigation],
   );
 
+  const hasLoadFailed = cityIndex === 'failed';
+  const isAwaitingInput = cityIndex === 'loading' || query.trim() === '';
   const emptyMessage =
-    query.trim() === '' ? (
+    isAwaitingInput && !hasLoadFailed ? (
       <Text color="textSecondary" align="center" style={styles.message}>
         {t('city.hint')}
       </Text>
     ) : (
       <View style={styles.message}>
         <Text variant="heading" role="heading" align="center">
-          {t('city.noMatchTitle')}
+          {t(hasLoadFailed ? 'city.loadFailedTitle' : 'city.noMatchTitle')}
         </Text>
         <Text color="textSecondary" align="center">
-          {t('city.noMatchMessage')}
+          {t(hasLoadFailed ? 'city.loadFailedMessage' : 'city.noMatchMessage')}
         </Text>
         <Button
           variant="tonal"

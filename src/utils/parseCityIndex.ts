@@ -1,14 +1,12 @@
-import type { CityIndex, CityIndexEntry, CityTables } from '../types/city';
+import { normalizeSearchText } from './normalizeSearchText';
+import type { CityIndex, CityIndexEntry } from '../types/city';
 import type { Language } from '../types/device';
-import { normalizeSearchText } from '../utils/normalizeSearchText';
 
 type Country = { name: string; searchText: string };
 type Region = { name: string; countryName: string; searchText: string };
 
 function parseTable<Row>(table: string, parseRow: (fields: string[], index: number) => Row): Row[] {
-  return table
-    .split('\n')
-    .map((line, index) => parseRow(decodeURIComponent(line).split('|'), index));
+  return table.split('\n').map((line, index) => parseRow(line.split('|'), index));
 }
 
 function getRow<Row>(rows: Row[], indexField: string | undefined): Row {
@@ -40,25 +38,28 @@ function parseCity(
   const [name = '', regionIndex, elevationM, isNameRepeated, spanishName, ...alternateNames] =
     fields;
   const region = getRow(regions, regionIndex);
-  const names = spanishName ? [name, spanishName] : [name];
+  const displayName = language === 'es' && spanishName ? spanishName : name;
+  const names = new Set([displayName, name, spanishName || name, ...alternateNames]);
   return {
     city: {
       id,
-      name: language === 'es' && spanishName ? spanishName : name,
+      name: displayName,
       region: isNameRepeated && region.name ? region.name : null,
       country: region.countryName,
       elevationM: Number(elevationM),
     },
-    searchNames: `| ${names.concat(alternateNames).map(normalizeSearchText).join(' | ')} |`,
+    searchNames: `| ${[...names].map(normalizeSearchText).join(' | ')} |`,
     searchArea: region.searchText,
   };
 }
 
-/** Parses the bundled data on every call, so keep the result for as long as search is open. */
-export function loadCityIndex(language: Language): CityIndex {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would evaluate the data at launch.
-  const tables: CityTables = require('../../assets/data/cities.json');
-  const countries = parseTable(tables.countries, (fields) => parseCountry(fields, language));
-  const regions = parseTable(tables.regions, (fields) => parseRegion(fields, countries));
-  return parseTable(tables.cities, (fields, id) => parseCity(fields, id, regions, language));
+/** docs/assets.md describes the format of `text`. Throws when a table is missing. */
+export function parseCityIndex(text: string, language: Language): CityIndex {
+  const [countryTable, regionTable, cityTable] = text.trimEnd().split('\n\n');
+  if (!countryTable || !regionTable || !cityTable) {
+    throw new Error(`text (${text.length} characters) must contain three tables`);
+  }
+  const countries = parseTable(countryTable, (fields) => parseCountry(fields, language));
+  const regions = parseTable(regionTable, (fields) => parseRegion(fields, countries));
+  return parseTable(cityTable, (fields, id) => parseCity(fields, id, regions, language));
 }
