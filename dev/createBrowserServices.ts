@@ -4,6 +4,7 @@ import { createSoundPlayer } from '../src/libs/services/createSoundPlayer';
 import { createStorage } from '../src/libs/services/createStorage';
 import { getDeviceLocale } from '../src/libs/services/getDeviceLocale';
 import { loadFonts } from '../src/libs/services/loadFonts';
+import { readCityData } from '../src/libs/services/readCityData';
 import type { Services } from '../src/types/services';
 import { createFakeServices } from '../test/fakes/createFakeServices';
 
@@ -18,6 +19,11 @@ export function createBrowserServices(): Services {
     systemUi: { ...fakes.systemUi, loadFonts },
     createId,
     focusScreenReader: (element) => element.focus(),
-    getDeviceLocale,
+    getDeviceLocale() {
+      const locale = getDeviceLocale();
+      // A browser does not report its measurement system.
+      return { ...locale, usesFeet: locale.regionCode === 'US' };
+    },
+    readCityData,
   };
 }

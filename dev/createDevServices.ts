@@ -8,16 +8,15 @@ import { createBilling } from '../src/libs/services/createBilling';
 import type { Services } from '../src/types/services';
 import { createFakeServices } from '../test/fakes/createFakeServices';
 
-async function createPlatformServices(): Promise<Services> {
+function createPlatformServices(): Services {
   if (Platform.OS === 'web') return createBrowserServices();
-  // Some of these adapters throw on import in a browser.
-  const { createDeviceServices } = await import('../src/libs/services/createDeviceServices');
-  return createDeviceServices();
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Some adapters throw on import in a browser.
+  return require('../src/libs/services/createDeviceServices').createDeviceServices();
 }
 
 /** Billing and ads are always fakes. A scenario runs on storage of its own, in memory. */
 export async function createDevServices(scenarioName: string | null): Promise<Services> {
-  const services = await createPlatformServices();
+  const services = createPlatformServices();
   if (scenarioName === null) {
     const billing = createBilling(await createPersistentBillingModule(services.storage));
     return { ...services, billing, adBanner: createFakeAdBanner() };
@@ -33,6 +32,7 @@ export async function createDevServices(scenarioName: string | null): Promise<Se
     storage: fakes.storage,
     alarmScheduler: scenario.alarms ? fakes.alarmScheduler : services.alarmScheduler,
     altitudeLocator: scenario.location ? fakes.altitudeLocator : services.altitudeLocator,
+    readCityData: scenario.cityData === undefined ? services.readCityData : fakes.readCityData,
     getDeviceLocale: () => ({ ...services.getDeviceLocale(), ...scenario.locale }),
   };
 }
