@@ -17,13 +17,6 @@ import type { ScenarioName } from '../dev/scenarios';
 import { App } from '../src/components/App';
 import * as rootReducerModule from '../src/libs/store/rootReducer';
 
-const mockOnCityDataEvaluated = jest.fn();
-
-jest.mock('../assets/data/cities.json', () => {
-  mockOnCityDataEvaluated();
-  return jest.requireActual('../assets/data/cities.json');
-});
-
 /** Every dispatched action reaches the root reducer. */
 const rootReducerSpy = jest.spyOn(rootReducerModule, 'rootReducer');
 
@@ -138,13 +131,15 @@ describe('launch', () => {
     recordCount('tapsToCook', buttonNames.length);
   });
 
-  test('the city data is not evaluated until search opens', async () => {
-    await renderApp();
+  test('the city data is not read until search opens', async () => {
+    const services = createPlatformFakes(createScenario('free'));
+    const readCityData = jest.spyOn(services, 'readCityData');
+    await launchApp(services);
 
     await pressButton(/boils at/);
-    expect(mockOnCityDataEvaluated).not.toHaveBeenCalled();
+    expect(readCityData).not.toHaveBeenCalled();
 
     await pressButton('Find my city');
-    expect(mockOnCityDataEvaluated).toHaveBeenCalledTimes(1);
+    expect(readCityData).toHaveBeenCalledTimes(1);
   });
 });
