@@ -11,11 +11,7 @@ export const test = baseTest.extend({
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     page.on('console', (message) => {
-      const { url } = message.location();
-      // Chromium itself requests a favicon, which a phone app does not have.
-      if (message.type() === 'error' && !url.endsWith('/favicon.ico')) {
-        errors.push(`${message.text()} (${url})`);
-      }
+      if (message.type() === 'error') errors.push(`${message.text()} (${message.location().url})`);
     });
     await page.clock.install({ time: 0 });
     await page.clock.pauseAt(START_TIME);
