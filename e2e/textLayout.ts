@@ -60,6 +60,7 @@ export function findTextLayoutFaults(page: Page): Promise<string[]> {
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
       const element = node.parentElement;
       if (!(element instanceof HTMLElement) || !element.checkVisibility()) continue;
+      if (!node.textContent?.trim()) continue;
       const fault = getFault(node, element);
       if (fault) faults.push(`${fault}: ${node.textContent}`);
     }

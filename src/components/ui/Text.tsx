@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
@@ -13,7 +14,7 @@ type TextProps = NativeTextProps & {
   align?: 'center' | 'right';
 };
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'textPrimary',
   align,
@@ -29,4 +30,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

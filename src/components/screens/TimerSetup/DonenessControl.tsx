@@ -1,4 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import { memo, useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,11 +15,41 @@ import { useAppDispatch, useAppSelector } from '../../../libs/store/storeHooks';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../libs/theme/layout';
 import { BAR_MAX_FONT_SCALE } from '../../../libs/theme/typography';
 import { DONENESS_LEVELS, MIN_YOLK_TEMP_C, YOLK_TEMP_STEP_C } from '../../../types/egg';
+import type { Doneness } from '../../../types/egg';
 import { DONENESS_PRESETS_C, getDoneness } from '../../../utils/doneness';
 import { clamp, roundToStep } from '../../../utils/math';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+
+type DonenessPresetsProps = { doneness: Doneness; onSelect(yolkTempC: number): void };
+
+const DonenessPresets = memo(function DonenessPresets({
+  doneness,
+  onSelect,
+}: DonenessPresetsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.presets}>
+      {DONENESS_LEVELS.map((level) => (
+        <Touchable
+          key={level}
+          aria-selected={level === doneness}
+          onPress={() => onSelect(DONENESS_PRESETS_C[level])}
+          style={styles.preset}
+        >
+          <Text
+            variant={level === doneness ? 'captionStrong' : 'caption'}
+            color={level === doneness ? 'onPrimaryContainer' : 'textSecondary'}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          >
+            {t(`doneness.${level}.name`)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+});
 
 type DonenessControlProps = Omit<DonenessSliderProps, 'valueText'> & { cookSeconds: number };
 
@@ -39,11 +70,22 @@ export function DonenessControl({
   const temperature = useFormatters().formatTemperature(yolkTempC);
 
   /** The native sliders can report values between steps or above their limit. */
-  function reportChange(value: number, onChange: (yolkTempC: number) => void): void {
-    const newYolkTempC = clamp(roundToStep(value, YOLK_TEMP_STEP_C), MIN_YOLK_TEMP_C, maxYolkTempC);
-    if (getDoneness(newYolkTempC) !== doneness) haptics.playSelectionFeedback();
-    onChange(newYolkTempC);
-  }
+  const reportChange = useCallback(
+    (value: number, onChange: (yolkTempC: number) => void) => {
+      const newYolkTempC = clamp(
+        roundToStep(value, YOLK_TEMP_STEP_C),
+        MIN_YOLK_TEMP_C,
+        maxYolkTempC,
+      );
+      if (getDoneness(newYolkTempC) !== doneness) haptics.playSelectionFeedback();
+      onChange(newYolkTempC);
+    },
+    [doneness, haptics, maxYolkTempC],
+  );
+  const commitValue = useCallback(
+    (value: number) => reportChange(value, onCommit),
+    [reportChange, onCommit],
+  );
 
   return (
     <View>
@@ -77,26 +119,9 @@ export function DonenessControl({
         {...sliderProps}
         valueText={`${name}, ${temperature}, ${formatSpokenDuration(t, cookSeconds)}`}
         onDrag={(value) => reportChange(value, onDrag)}
-        onCommit={(value) => reportChange(value, onCommit)}
+        onCommit={commitValue}
       />
-      <View style={styles.presets}>
-        {DONENESS_LEVELS.map((level) => (
-          <Touchable
-            key={level}
-            aria-selected={level === doneness}
-            onPress={() => reportChange(DONENESS_PRESETS_C[level], onCommit)}
-            style={styles.preset}
-          >
-            <Text
-              variant={level === doneness ? 'captionStrong' : 'caption'}
-              color={level === doneness ? 'onPrimaryContainer' : 'textSecondary'}
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-            >
-              {t(`doneness.${level}.name`)}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
+      <DonenessPresets doneness={doneness} onSelect={commitValue} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -27,10 +27,13 @@ export function EggEditor(): ReactElement {
   const plan = planEgg({ ...spec, yolkTempC: draftYolkTempC ?? spec.yolkTempC }, conditions);
   const maxYolkTempC = calculateMaxYolkTempC(conditions.altitudeM);
 
-  function commitYolkTemp(yolkTempC: number): void {
-    setDraftYolkTempC(null);
-    dispatch(selectedEggChanged({ yolkTempC }));
-  }
+  const commitYolkTemp = useCallback(
+    (yolkTempC: number) => {
+      setDraftYolkTempC(null);
+      dispatch(selectedEggChanged({ yolkTempC }));
+    },
+    [dispatch],
+  );
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +10,7 @@ import { eggSelected, selectEggSetup } from '../../../libs/store/slices/eggSetup
 import { useAppDispatch, useAppSelector } from '../../../libs/store/storeHooks';
 import { createStylesHook } from '../../../libs/theme/createStylesHook';
 import { RADII, SPACING } from '../../../libs/theme/layout';
-import type { CookConditions, EggPlan } from '../../../types/egg';
+import type { CookConditions, EggPlan, EggSpec } from '../../../types/egg';
 import { planEgg } from '../../../utils/cookTime';
 import { formatDuration } from '../../../utils/duration';
 import { EggThumbnail } from '../../illustrations/EggThumbnail';
@@ -18,51 +19,78 @@ import { Touchable } from '../../ui/Touchable';
 
 const MAX_FONT_SCALE = 1.15;
 
-type EggTabsProps = { selectedPlan: EggPlan; conditions: CookConditions };
+type EggTabProps = {
+  index: number;
+  requestedSpec: EggSpec;
+  conditions: CookConditions;
+  isSelected: boolean;
+  hasNames: boolean;
+};
 
-export function EggTabs({ selectedPlan, conditions }: EggTabsProps): ReactElement | null {
+/** Memoised, so that a slider step renders only the selected tab. */
+const EggTab = memo(function EggTab({
+  index,
+  requestedSpec,
+  conditions,
+  isSelected,
+  hasNames,
+}: EggTabProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const { spec, cookSeconds } = planEgg(requestedSpec, conditions);
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={`${formatEggLabel(t, { eggNumber: index + 1, spec })}, ${formatSpokenDuration(t, cookSeconds)}`}
+      onPress={() => dispatch(eggSelected(index))}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      {hasNames && <EggThumbnail height={28} yolkTempC={spec.yolkTempC} />}
+      <View style={[styles.labels, !hasNames && styles.centredLabels]}>
+        <View style={styles.title}>
+          {!hasNames && <EggThumbnail height={22} yolkTempC={spec.yolkTempC} />}
+          <Text
+            variant="captionStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.labels}
+          >
+            {hasNames ? joinDetails(String(index + 1), formatDoneness(t, spec)) : index + 1}
+          </Text>
+        </View>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {formatDuration(cookSeconds)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
+
+type EggTabsProps = { selectedPlan: EggPlan; conditions: CookConditions };
+
+export function EggTabs({ selectedPlan, conditions }: EggTabsProps): ReactElement | null {
+  const styles = useStyles();
   const { isNarrow } = useScreenSize();
   const { specs, selectedIndex } = useAppSelector(selectEggSetup);
   if (specs.length === 1) return null;
 
   // With more eggs, a tab has room only for the egg's number and time.
   const hasNames = specs.length <= (isNarrow ? 2 : 3);
-  const plans = specs.map((spec, index) =>
-    index === selectedIndex ? selectedPlan : planEgg(spec, conditions),
-  );
 
   return (
     <View role="tablist" style={[styles.tabs, { gap: hasNames ? 6 : SPACING.xs }]}>
-      {plans.map(({ spec, cookSeconds }, index) => (
-        <Touchable
+      {specs.map((spec, index) => (
+        <EggTab
           key={index}
-          role="tab"
-          aria-selected={index === selectedIndex}
-          aria-label={`${formatEggLabel(t, { eggNumber: index + 1, spec })}, ${formatSpokenDuration(t, cookSeconds)}`}
-          onPress={() => dispatch(eggSelected(index))}
-          style={[styles.tab, index === selectedIndex && styles.selectedTab]}
-        >
-          {hasNames && <EggThumbnail height={28} yolkTempC={spec.yolkTempC} />}
-          <View style={[styles.labels, !hasNames && styles.centredLabels]}>
-            <View style={styles.title}>
-              {!hasNames && <EggThumbnail height={22} yolkTempC={spec.yolkTempC} />}
-              <Text
-                variant="captionStrong"
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-                style={styles.labels}
-              >
-                {hasNames ? joinDetails(String(index + 1), formatDoneness(t, spec)) : index + 1}
-              </Text>
-            </View>
-            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {formatDuration(cookSeconds)}
-            </Text>
-          </View>
-        </Touchable>
+          index={index}
+          requestedSpec={index === selectedIndex ? selectedPlan.spec : spec}
+          conditions={conditions}
+          isSelected={index === selectedIndex}
+          hasNames={hasNames}
+        />
       ))}
     </View>
   );
