@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { createCook } from '../../dev/sampleData';
 import { createProScenario } from '../../dev/scenarioBuilders';
-import { advanceSeconds, goBack, pressButton, renderApp } from '../renderApp';
 import {
   changeAltitude,
   getHistoryTitles,
@@ -13,7 +12,8 @@ import {
   renderOneEggCook,
   renderThreeEggCook,
   suspendApp,
-} from './helpers';
+} from '../appSteps';
+import { advanceSeconds, goBack, pressButton, renderApp } from '../renderApp';
 
 describe('the countdown', () => {
   test('counts down from the tap on Start', async () => {

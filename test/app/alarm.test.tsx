@@ -1,6 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { SCENARIOS } from '../../dev/scenarios';
+import {
+  getSchedule,
+  getScheduleWithoutRepeats,
+  launchFromNotification,
+  relaunchApp,
+  renderOneEggCook,
+  renderThreeEggCook,
+  respondToNotification,
+} from '../appSteps';
 import type { FakeAlarmBehaviour } from '../fakes/createFakeAlarmScheduler';
 import type { FakeServices } from '../fakes/createFakeServices';
 import {
@@ -12,15 +21,6 @@ import {
   renderApp,
   terminateApp,
 } from '../renderApp';
-import {
-  getSchedule,
-  getScheduleWithoutRepeats,
-  launchFromNotification,
-  relaunchApp,
-  renderOneEggCook,
-  renderThreeEggCook,
-  respondToNotification,
-} from './helpers';
 
 const LOOPING_ALARM = { name: 'cowbell', shouldLoop: true };
 const SCHEDULING_FAILURE_MESSAGE = /^The alarm couldn’t be set/;

@@ -2,15 +2,15 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createSettings } from '../../dev/sampleData';
 import { createFreeScenario } from '../../dev/scenarioBuilders';
-import type { FakeServices } from '../fakes/createFakeServices';
-import { advanceSeconds, goBack, pressButton, renderApp } from '../renderApp';
 import {
   openAlarmTest,
   relaunchApp,
   renderOneEggCook,
   renderThreeEggCook,
   suspendApp,
-} from './helpers';
+} from '../appSteps';
+import type { FakeServices } from '../fakes/createFakeServices';
+import { advanceSeconds, goBack, pressButton, renderApp } from '../renderApp';
 
 const LOOPING_ALARM = { name: 'cowbell', shouldLoop: true };
 

@@ -4,6 +4,13 @@ import { createSettings } from '../../dev/sampleData';
 import { createFreeScenario } from '../../dev/scenarioBuilders';
 import { SCENARIOS } from '../../dev/scenarios';
 import { createAlarmKitScheduler } from '../../src/libs/services/createAlarmKitScheduler';
+import {
+  getSchedule,
+  openAlarmTest,
+  relaunchApp,
+  renderOneEggCook,
+  renderThreeEggCook,
+} from '../appSteps';
 import { createFakeAlarmKitModule } from '../fakes/createFakeAlarmKitModule';
 import type { FakeAlarmKitBehaviour } from '../fakes/createFakeAlarmKitModule';
 import {
@@ -16,13 +23,6 @@ import {
   START_TIME_MS,
   terminateApp,
 } from '../renderApp';
-import {
-  getSchedule,
-  openAlarmTest,
-  relaunchApp,
-  renderOneEggCook,
-  renderThreeEggCook,
-} from './helpers';
 
 const SILENT_MODE_HINT = /^Silent mode mutes the alarm/;
 

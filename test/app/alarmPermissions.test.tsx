@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFreeScenario } from '../../dev/scenarioBuilders';
+import { getScheduleWithoutRepeats, renderOneEggCook, suspendApp } from '../appSteps';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { advanceSeconds, pressButton, renderApp } from '../renderApp';
-import { getScheduleWithoutRepeats, renderOneEggCook, suspendApp } from './helpers';
 
 const DENIED_MESSAGE = /^Notifications are off, so the alarm only sounds while Yolkpeak is open/;
 

@@ -1,9 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFreeScenario } from '../../dev/scenarioBuilders';
-import type { FakeAlarmBehaviour } from '../fakes/createFakeAlarmScheduler';
-import type { FakeServices } from '../fakes/createFakeServices';
-import { advanceSeconds, goBack, pressButton, renderApp } from '../renderApp';
 import {
   getSchedule,
   getScheduleWithoutRepeats,
@@ -13,7 +10,10 @@ import {
   renderOneEggCook,
   respondToNotification,
   suspendApp,
-} from './helpers';
+} from '../appSteps';
+import type { FakeAlarmBehaviour } from '../fakes/createFakeAlarmScheduler';
+import type { FakeServices } from '../fakes/createFakeServices';
+import { advanceSeconds, goBack, pressButton, renderApp } from '../renderApp';
 
 async function startAlarmTest(alarms: Partial<FakeAlarmBehaviour> = {}) {
   const services = await renderApp(createFreeScenario({}, { alarms }));

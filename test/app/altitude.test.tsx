@@ -3,9 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createAltitude } from '../../dev/sampleData';
 import { createFreeScenario } from '../../dev/scenarioBuilders';
 import { DAY_MS, formatTimestamp } from '../../src/utils/time';
+import { relaunchApp, suspendApp } from '../appSteps';
 import type { Scenario } from '../fakes/createFakeServices';
 import { advanceSeconds, enterText, pressButton, pressControl, renderApp } from '../renderApp';
-import { relaunchApp, suspendApp } from './helpers';
 
 const US_LOCALE = { formatLocale: 'en-US', usesFeet: true, usesFahrenheit: true };
 

@@ -5,6 +5,7 @@ import type { FakeBillingBehaviour } from '../../dev/fakes/createFakeBillingModu
 import { createFreeScenario, createProScenario } from '../../dev/scenarioBuilders';
 import { SCENARIOS } from '../../dev/scenarios';
 import { createBilling } from '../../src/libs/services/createBilling';
+import { pressButtonWithoutWaiting, relaunchApp, suspendApp } from '../appSteps';
 import {
   advanceSeconds,
   createPlatformFakes,
@@ -13,7 +14,6 @@ import {
   renderApp,
   terminateApp,
 } from '../renderApp';
-import { pressButtonWithoutWaiting, relaunchApp, suspendApp } from './helpers';
 
 const PURCHASE_LABEL = 'Unlock Pro (one-time)';
 const OFFLINE_STORE: Partial<FakeBillingBehaviour> = {

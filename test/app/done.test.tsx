@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { createCook } from '../../dev/sampleData';
 import { createProScenario } from '../../dev/scenarioBuilders';
-import { advanceSeconds, enterText, goBack, pressButton, renderApp } from '../renderApp';
 import {
   getHistoryTitles,
   openHistoryFromDone,
@@ -10,7 +9,8 @@ import {
   renderOneEggCook,
   renderThreeEggCook,
   suspendApp,
-} from './helpers';
+} from '../appSteps';
+import { advanceSeconds, enterText, goBack, pressButton, renderApp } from '../renderApp';
 
 describe('Done', () => {
   test('appears at the finish second', async () => {

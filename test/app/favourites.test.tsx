@@ -3,9 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createAltitude, createFavourites } from '../../dev/sampleData';
 import { createProScenario } from '../../dev/scenarioBuilders';
 import { SCENARIOS } from '../../dev/scenarios';
+import { changeAltitude, fireAccessibilityAction, relaunchApp } from '../appSteps';
 import type { Scenario } from '../fakes/createFakeServices';
 import { enterText, goBack, pressButton, renderApp } from '../renderApp';
-import { changeAltitude, fireAccessibilityAction, relaunchApp } from './helpers';
 
 async function openFavourites(favouriteCount: number, storedState: Scenario['storedState'] = {}) {
   const services = await renderApp(

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createHistory, createSettings } from '../../dev/sampleData';
 import { createFreeScenario } from '../../dev/scenarioBuilders';
+import { openHistoryFromDone, renderThreeEggCook, suspendApp } from '../appSteps';
 import { goBack, pressButton, pressControl, renderApp } from '../renderApp';
-import { openHistoryFromDone, renderThreeEggCook, suspendApp } from './helpers';
 
 function renderWithAdjustment(adjustmentPercent: number) {
   return renderApp(createFreeScenario({ settings: createSettings({ adjustmentPercent }) }));

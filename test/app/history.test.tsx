@@ -2,8 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { createAltitude, createCook, createHistory } from '../../dev/sampleData';
 import { createFreeScenario } from '../../dev/scenarioBuilders';
-import type { Scenario } from '../fakes/createFakeServices';
-import { advanceSeconds, goBack, pressButton, renderApp } from '../renderApp';
 import {
   fireAccessibilityAction,
   getHistoryTitles,
@@ -11,7 +9,9 @@ import {
   relaunchApp,
   renderOneEggCook,
   suspendApp,
-} from './helpers';
+} from '../appSteps';
+import type { Scenario } from '../fakes/createFakeServices';
+import { advanceSeconds, goBack, pressButton, renderApp } from '../renderApp';
 
 async function openHistory(entryCount: number, storedState: Scenario['storedState'] = {}) {
   const services = await renderApp(

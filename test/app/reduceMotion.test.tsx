@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { getAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
+import { renderOneEggCook } from '../appSteps';
 import { advanceSeconds } from '../renderApp';
-import { renderOneEggCook } from './helpers';
 
 // Reanimated reads the system setting once, at import.
 jest.mock('react-native-reanimated', () => ({

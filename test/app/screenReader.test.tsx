@@ -5,18 +5,18 @@ import { createEggSetup } from '../../dev/sampleData';
 import { createFreeScenario } from '../../dev/scenarioBuilders';
 import { SCENARIOS } from '../../dev/scenarios';
 import {
+  changeAltitude,
+  fireAccessibilityAction,
+  renderOneEggCook,
+  renderThreeEggCook,
+} from '../appSteps';
+import {
   advanceSeconds,
   createPlatformFakes,
   launchApp,
   pressButton,
   renderApp,
 } from '../renderApp';
-import {
-  changeAltitude,
-  fireAccessibilityAction,
-  renderOneEggCook,
-  renderThreeEggCook,
-} from './helpers';
 
 const announceForAccessibility = jest.mocked(AccessibilityInfo.announceForAccessibility);
 

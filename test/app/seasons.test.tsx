@@ -4,8 +4,8 @@ import { processColor } from 'react-native';
 import { createAltitude } from '../../dev/sampleData';
 import { getScene } from '../../src/libs/theme/scenes';
 import { SEASONS } from '../../src/types/settings';
+import { suspendApp } from '../appSteps';
 import { goBack, pressButton, pressControl, renderApp } from '../renderApp';
-import { suspendApp } from './helpers';
 
 /** The scene is decorative and has no label, so it is identified by the colour of its mountains. */
 function getDisplayedSeason() {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { relaunchApp, renderOneEggCook } from '../appSteps';
 import type { FakeServices } from '../fakes/createFakeServices';
 import {
   advanceSeconds,
@@ -9,7 +10,6 @@ import {
   pressControl,
   renderApp,
 } from '../renderApp';
-import { relaunchApp, renderOneEggCook } from './helpers';
 
 async function openSettings() {
   const services = await renderApp();

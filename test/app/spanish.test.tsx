@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createCook, createHistory, createSettings } from '../../dev/sampleData';
 import { createFreeScenario, createProScenario } from '../../dev/scenarioBuilders';
+import { renderOneEggCook, suspendApp } from '../appSteps';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { enterText, pressButton, pressControl, renderApp } from '../renderApp';
-import { renderOneEggCook, suspendApp } from './helpers';
 
 const COLOMBIA = { language: 'es', formatLocale: 'es-CO', uses24HourClock: false } as const;
 

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createAltitude, createEggSetup } from '../../dev/sampleData';
 import { createFreeScenario, createProScenario } from '../../dev/scenarioBuilders';
+import { changeAltitude, openHistoryFromDone, relaunchApp, suspendApp } from '../appSteps';
 import { enterText, fireSliderEvent, pressButton, pressControl, renderApp } from '../renderApp';
-import { changeAltitude, openHistoryFromDone, relaunchApp, suspendApp } from './helpers';
 
 function renderAtAltitude(altitudeM: number, yolkTempC = 68) {
   const eggSetup = createEggSetup([yolkTempC]);

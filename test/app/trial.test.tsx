@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createCook, createEggSetup, createTrial } from '../../dev/sampleData';
 import { createFreeScenario } from '../../dev/scenarioBuilders';
+import { getSchedule, relaunchApp, suspendApp } from '../appSteps';
 import type { FakeServices, Scenario } from '../fakes/createFakeServices';
 import { advanceSeconds, pressButton, renderApp, START_TIME_MS } from '../renderApp';
-import { getSchedule, relaunchApp, suspendApp } from './helpers';
 
 const HOUR_SECONDS = 3600;
 

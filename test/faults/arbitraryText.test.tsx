@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
 import { createProScenario } from '../../dev/scenarioBuilders';
-import { fireAccessibilityAction, relaunchApp } from '../app/helpers';
+import { fireAccessibilityAction, relaunchApp } from '../appSteps';
 import { getStoredSlice } from '../deviceState';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { enterText, pressButton, pressControl, renderApp } from '../renderApp';

@@ -9,7 +9,7 @@ import {
   renderOneEggCook,
   renderThreeEggCook,
   suspendApp,
-} from '../app/helpers';
+} from '../appSteps';
 import { expectNoAlarm, getStoredSlice } from '../deviceState';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { advanceSeconds, pressButton } from '../renderApp';
@@ -149,4 +149,13 @@ describe('a time-zone change from UTC to UTC−8', () => {
 
     expect(screen.getByText('Yesterday')).toBeVisible();
   });
+});
+
+test('moving the clock back does not silence Done', async () => {
+  const services = await renderOneEggCook(1);
+  await advanceSeconds(2);
+
+  await suspendApp(services, -3600);
+
+  expect(services.soundPlayer.sound).toEqual({ name: 'cowbell', shouldLoop: true });
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createProScenario } from '../../dev/scenarioBuilders';
-import { getScheduleWithoutRepeats, relaunchApp, renderOneEggCook } from '../app/helpers';
+import { getScheduleWithoutRepeats, relaunchApp, renderOneEggCook } from '../appSteps';
 import { getStoredSlice } from '../deviceState';
 import { advanceSeconds, pressButton, renderApp } from '../renderApp';
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createCook } from '../../dev/sampleData';
 import { createProScenario } from '../../dev/scenarioBuilders';
-import { getScheduleWithoutRepeats } from '../app/helpers';
+import { getScheduleWithoutRepeats } from '../appSteps';
 import { getStoredSlice } from '../deviceState';
 import { advanceSeconds, goBack, pressButton, renderApp } from '../renderApp';
 

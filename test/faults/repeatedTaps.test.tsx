@@ -7,7 +7,7 @@ import {
   getScheduleWithoutRepeats,
   renderOneEggCook,
   renderThreeEggCook,
-} from '../app/helpers';
+} from '../appSteps';
 import { expectNoAlarm, getStoredSlice } from '../deviceState';
 import type { FakeServices } from '../fakes/createFakeServices';
 import {

@@ -9,7 +9,7 @@ import {
 } from '../../dev/sampleData';
 import { createFreeScenario } from '../../dev/scenarioBuilders';
 import { STORED_SLICE_NAMES } from '../../src/types/storedState';
-import { getScheduleWithoutRepeats, relaunchApp, renderOneEggCook } from '../app/helpers';
+import { getScheduleWithoutRepeats, relaunchApp, renderOneEggCook } from '../appSteps';
 import { expectNoAlarm, getStoredSlice } from '../deviceState';
 import { advanceSeconds, createPlatformFakes, launchApp, pressButton } from '../renderApp';
 

@@ -8,7 +8,7 @@ import {
   relaunchApp,
   renderOneEggCook,
   renderThreeEggCook,
-} from '../app/helpers';
+} from '../appSteps';
 import { expectNoAlarm, getStoredSlice } from '../deviceState';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { advanceSeconds, pressButton, pressControl, renderApp } from '../renderApp';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import storedValues from './version1.json';
-import { getHistoryTitles, getScheduleWithoutRepeats, suspendApp } from '../app/helpers';
+import { getHistoryTitles, getScheduleWithoutRepeats, suspendApp } from '../appSteps';
 import { getStoredSlice } from '../deviceState';
 import { goBack, pressButton, renderApp } from '../renderApp';
 

@@ -1,9 +1,10 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo, useCallback } from 'react';
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DonenessPresets } from './DonenessPresets';
 import { DonenessSlider } from './DonenessSlider';
 import type { DonenessSliderProps } from './DonenessSlider';
 import { useFormatters } from '../../../libs/hooks/useFormatters';
@@ -14,42 +15,11 @@ import { selectedEggRemoved, selectEggSetup } from '../../../libs/store/slices/e
 import { useAppDispatch, useAppSelector } from '../../../libs/store/storeHooks';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../libs/theme/layout';
 import { BAR_MAX_FONT_SCALE } from '../../../libs/theme/typography';
-import { DONENESS_LEVELS, MIN_YOLK_TEMP_C, YOLK_TEMP_STEP_C } from '../../../types/egg';
-import type { Doneness } from '../../../types/egg';
-import { DONENESS_PRESETS_C, getDoneness } from '../../../utils/doneness';
+import { MIN_YOLK_TEMP_C, YOLK_TEMP_STEP_C } from '../../../types/egg';
+import { getDoneness } from '../../../utils/doneness';
 import { clamp, roundToStep } from '../../../utils/math';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
-
-type DonenessPresetsProps = { doneness: Doneness; onSelect(yolkTempC: number): void };
-
-const DonenessPresets = memo(function DonenessPresets({
-  doneness,
-  onSelect,
-}: DonenessPresetsProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.presets}>
-      {DONENESS_LEVELS.map((level) => (
-        <Touchable
-          key={level}
-          aria-selected={level === doneness}
-          onPress={() => onSelect(DONENESS_PRESETS_C[level])}
-          style={styles.preset}
-        >
-          <Text
-            variant={level === doneness ? 'captionStrong' : 'caption'}
-            color={level === doneness ? 'onPrimaryContainer' : 'textSecondary'}
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-          >
-            {t(`doneness.${level}.name`)}
-          </Text>
-        </Touchable>
-      ))}
-    </View>
-  );
-});
 
 type DonenessControlProps = Omit<DonenessSliderProps, 'valueText'> & { cookSeconds: number };
 
@@ -136,12 +106,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   description: { flex: 1 },
-  presets: { flexDirection: 'row', marginTop: -SPACING.sm },
-  preset: {
-    flex: 1,
-    minHeight: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingBottom: SPACING.xs,
-  },
 });

@@ -1,12 +1,9 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { createCook } from '../../dev/sampleData';
-import { createFreeScenario, createProScenario } from '../../dev/scenarioBuilders';
-import type { AlarmKind } from '../../src/types/alarm';
-import type { Services } from '../../src/types/services';
-import type { StoredState } from '../../src/types/storedState';
-import type { FakeAlarmScheduler } from '../fakes/createFakeAlarmScheduler';
-import type { FakeServices, Scenario } from '../fakes/createFakeServices';
+import { createCook } from '../dev/sampleData';
+import { createFreeScenario, createProScenario } from '../dev/scenarioBuilders';
+import type { FakeAlarmScheduler } from './fakes/createFakeAlarmScheduler';
+import type { FakeServices, Scenario } from './fakes/createFakeServices';
 import {
   advanceSeconds,
   enterText,
@@ -16,7 +13,10 @@ import {
   setForeground,
   START_TIME_MS,
   terminateApp,
-} from '../renderApp';
+} from './renderApp';
+import type { AlarmKind } from '../src/types/alarm';
+import type { Services } from '../src/types/services';
+import type { StoredState } from '../src/types/storedState';
 
 /** Opens on Active Cook with a jammy egg, which takes 455 s in total. */
 export function renderOneEggCook(
