@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,11 +19,6 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
   const { t } = useTranslation();
   const styles = useStyles();
   const [isRevealed, setIsRevealed] = useState(false);
-
-  // The gesture is almost half of a row's cost, so it is attached after the first frame.
-  const isGestureReady = useDeferredValue(true, false);
-  if (!isGestureReady)
-    return <View style={[styles.container, styles.content]}>{children(false)}</View>;
 
   function renderDeleteButton(): ReactElement {
     return (
