@@ -72,7 +72,7 @@ export function FirstRunScreen(): ReactElement {
       <View style={[styles.scene, { paddingTop }]}>
         <Sky season={null} />
         <MountainScene season={null} />
-        <FittedSquare minSize={96} maxSize={236}>
+        <FittedSquare align="flex-end" minSize={96} maxSize={256}>
           {(size) => <EggCrossSection height={size} yolkTempC={DONENESS_PRESETS_C.runny} />}
         </FittedSquare>
       </View>

@@ -3,10 +3,21 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LayoutChangeEvent } from 'react-native';
 
-type FittedSquareProps = { minSize: number; maxSize: number; children(size: number): ReactNode };
+type FittedSquareProps = {
+  minSize: number;
+  maxSize: number;
+  /** Where the content stands when the free height exceeds `maxSize`. */
+  align?: 'center' | 'flex-end';
+  children(size: number): ReactNode;
+};
 
 /** Takes the free height of its column, and passes on the size of the largest square that fits. */
-export function FittedSquare({ minSize, maxSize, children }: FittedSquareProps): ReactElement {
+export function FittedSquare({
+  minSize,
+  maxSize,
+  align = 'center',
+  children,
+}: FittedSquareProps): ReactElement {
   const [size, setSize] = useState<number | null>(null);
 
   function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -15,7 +26,7 @@ export function FittedSquare({ minSize, maxSize, children }: FittedSquareProps):
 
   return (
     <View onLayout={updateSize} style={[styles.container, { minHeight: minSize }]}>
-      <View style={styles.content}>
+      <View style={[styles.content, { justifyContent: align }]}>
         {/* A new size remounts the content, so that it does not animate from the old geometry. */}
         {size !== null && <Fragment key={size}>{children(size)}</Fragment>}
       </View>
@@ -25,5 +36,5 @@ export function FittedSquare({ minSize, maxSize, children }: FittedSquareProps):
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignSelf: 'stretch' },
-  content: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  content: { position: 'absolute', inset: 0, alignItems: 'center' },
 });

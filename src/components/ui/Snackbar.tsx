@@ -59,6 +59,6 @@ const useStyles = createStylesHook((colors) => ({
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.18)',
   },
   passThrough: { pointerEvents: 'none' },
-  message: { flex: 1, padding: SPACING.lg },
+  message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   action: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
 }));

@@ -14,7 +14,7 @@ export type TextFieldRef = ComponentRef<typeof TextInput>;
 
 type TextFieldProps = TextInputProps & {
   ref?: Ref<TextFieldRef>;
-  variant?: 'bodyLargeStrong' | 'display';
+  variant?: 'bodyLargeStrong' | 'headline' | 'display';
   label: string;
   hint?: string;
   /** Replaces `hint`. */

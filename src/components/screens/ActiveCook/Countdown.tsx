@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingBottom: SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
   spacedTime: { marginTop: SPACING.md },
   eggSummary: { alignItems: 'center', paddingBottom: SPACING.sm },

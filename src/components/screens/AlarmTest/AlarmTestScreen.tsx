@@ -72,7 +72,7 @@ export function AlarmTestScreen({ navigation }: ScreenProps<'AlarmTest'>): React
   return (
     <ScrollScreen footer={footer}>
       {hasSchedulingFailed && <SchedulingFailureBanner />}
-      <FittedSquare minSize={104} maxSize={160}>
+      <FittedSquare minSize={104} maxSize={220}>
         {(size) => (
           <ProgressRing
             size={size}

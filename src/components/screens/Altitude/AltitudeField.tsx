@@ -4,6 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import type { AltitudeForm } from './useAltitudeForm';
 import { useFormatters } from '../../../libs/hooks/useFormatters';
+import { useScreenSize } from '../../../libs/hooks/useScreenSize';
 import { SPACING } from '../../../libs/theme/layout';
 import { MAX_ALTITUDE_M, MIN_ALTITUDE_M } from '../../../types/altitude';
 import { ALTITUDE_UNITS } from '../../../types/settings';
@@ -23,6 +24,7 @@ type AltitudeFieldProps = {
 export function AltitudeField({ form, autoFocus, onChangeText }: AltitudeFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatAltitude, formatAltitudeValue } = useFormatters();
+  const { isShort } = useScreenSize();
   const { unit, error } = form.input;
   const range = {
     min: formatAltitudeValue(MIN_ALTITUDE_M, unit),
@@ -33,7 +35,7 @@ export function AltitudeField({ form, autoFocus, onChangeText }: AltitudeFieldPr
   return (
     <Card style={styles.card}>
       <TextField
-        variant="display"
+        variant={isShort ? 'headline' : 'display'}
         label={t('altitude.fieldLabel')}
         hint={t('altitude.range', range)}
         error={errorMessage}

@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xl,
     paddingHorizontal: SPACING.lg,
   },
-  credit: { paddingTop: SPACING.lg },
+  credit: { paddingTop: SPACING.lg, paddingHorizontal: SPACING.xxl },
 });

@@ -62,7 +62,7 @@ export function SetupSummary({ plan, conditions }: SetupSummaryProps): ReactElem
         ) : (
           <View style={styles.scene}>
             <MountainScene season={season} />
-            <FittedSquare minSize={88} maxSize={264}>
+            <FittedSquare align="flex-end" minSize={88} maxSize={288}>
               {renderEgg}
             </FittedSquare>
           </View>

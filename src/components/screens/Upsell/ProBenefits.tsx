@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useScreenSize } from '../../../libs/hooks/useScreenSize';
 import {
   selectIsProPurchased,
   selectIsTrialAvailable,
@@ -24,21 +25,25 @@ const BENEFITS = [
 export function ProBenefits(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A short screen omits the descriptions to keep the trial's terms in view.
+  const { isShort } = useScreenSize();
   const isTrialAvailable = useAppSelector(selectIsTrialAvailable);
   const isProPurchased = useAppSelector(selectIsProPurchased);
 
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, isShort && styles.compactList]}>
       {BENEFITS.map(({ name, icon }) => (
         <View key={name} accessible style={styles.benefit}>
-          <View style={styles.icon}>
+          <View style={!isShort && styles.icon}>
             <Icon icon={icon} size={22} color="onPrimaryContainer" />
           </View>
           <View style={styles.labels}>
             <Text variant="bodyStrong">{t(`pro.benefit.${name}.title`)}</Text>
-            <Text variant="caption" color="textSecondary">
-              {t(`pro.benefit.${name}.description`)}
-            </Text>
+            {!isShort && (
+              <Text variant="caption" color="textSecondary">
+                {t(`pro.benefit.${name}.description`)}
+              </Text>
+            )}
           </View>
         </View>
       ))}
@@ -53,6 +58,7 @@ export function ProBenefits(): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   list: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },
+  compactList: { gap: SPACING.sm, paddingVertical: 0 },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   icon: { padding: 11, borderRadius: RADII.control, backgroundColor: colors.primaryContainer },
   labels: { flex: 1 },

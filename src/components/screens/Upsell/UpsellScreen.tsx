@@ -66,7 +66,7 @@ export function UpsellScreen({ navigation }: ScreenProps<'Upsell'>): ReactElemen
         <View style={[styles.scene, { paddingTop: top + (isShort ? 0 : SPACING.xl) }]}>
           <Sky season={season} />
           <MountainScene season={season} />
-          <FittedSquare minSize={72} maxSize={isNarrow ? 132 : 160}>
+          <FittedSquare align="flex-end" minSize={72} maxSize={isNarrow ? 132 : 160}>
             {(size) => (
               <View style={styles.eggs}>
                 <EggCrossSection height={size * 0.72} yolkTempC={DONENESS_PRESETS_C.runny} />
