@@ -95,7 +95,7 @@ export function UpsellScreen({ navigation }: ScreenProps<'Upsell'>): ReactElemen
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 0, paddingTop: 0 },
-  scene: { flexGrow: 1 },
+  scene: { flexGrow: 1, maxHeight: 380 },
   eggs: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
   titles: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN },
   closeButton: { position: 'absolute', left: SPACING.sm },
