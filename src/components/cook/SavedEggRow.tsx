@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   },
   summary: {
     flexGrow: 1,
-    flexBasis: 172,
+    flexBasis: 176,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

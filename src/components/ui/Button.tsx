@@ -89,7 +89,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, fontVariant: ['tabular-nums'] },
   disabled: { opacity: 0.45 },
   small: { minHeight: TOUCH_TARGET_SIZE, borderRadius: RADII.card, paddingHorizontal: 14, gap: 6 },
   regular: { minHeight: BUTTON_HEIGHT, borderRadius: RADII.button },
