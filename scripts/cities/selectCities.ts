@@ -1,5 +1,5 @@
 import type { Place } from './parsePlace';
-import { MAX_ALTITUDE_M, MIN_ALTITUDE_M } from '../../src/types/altitude';
+import { isSupportedAltitude } from '../../src/utils/isSupportedAltitude';
 import { normalizeSearchText } from '../../src/utils/normalizeSearchText';
 
 export type SelectedCity = Place & { isNameRepeated: boolean };
@@ -11,7 +11,7 @@ const MIN_LOW_ELEVATION_POPULATION = 100_000;
 const EXCLUDED_FEATURE_CODES = ['PPLH', 'PPLQ', 'PPLW'];
 
 function isEligible({ elevationM, population }: Place): boolean {
-  if (elevationM === null || elevationM < MIN_ALTITUDE_M || elevationM > MAX_ALTITUDE_M) {
+  if (elevationM === null || !isSupportedAltitude(elevationM)) {
     return false;
   }
   return elevationM >= HIGH_ELEVATION_M || population >= MIN_LOW_ELEVATION_POPULATION;

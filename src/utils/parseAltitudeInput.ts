@@ -1,7 +1,7 @@
+import { isSupportedAltitude } from './isSupportedAltitude';
 import { parseQuantity } from './parseQuantity';
 import type { QuantityError } from './parseQuantity';
 import { convertToMetres } from './units';
-import { MAX_ALTITUDE_M, MIN_ALTITUDE_M } from '../types/altitude';
 import type { AltitudeUnit } from '../types/settings';
 
 export type AltitudeInputResult =
@@ -20,6 +20,7 @@ export function parseAltitudeInput(text: string, selectedUnit: AltitudeUnit): Al
 
   const unit = quantity.unit ?? selectedUnit;
   const altitudeM = convertToMetres(quantity.value, unit);
-  const isInRange = MIN_ALTITUDE_M <= altitudeM && altitudeM <= MAX_ALTITUDE_M;
-  return isInRange ? { error: null, unit, altitudeM } : { error: 'outOfRange', unit };
+  return isSupportedAltitude(altitudeM)
+    ? { error: null, unit, altitudeM }
+    : { error: 'outOfRange', unit };
 }

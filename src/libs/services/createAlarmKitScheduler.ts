@@ -43,7 +43,8 @@ async function removeNativeAlarm(
 
 async function cancelNativeAlarm(nativeModule: AlarmKitModule, id: string): Promise<void> {
   const alarms = await getNativeAlarms(nativeModule);
-  const alarm = alarms.find(({ uuid }) => uuid === getAlarmUuid(id));
+  const alarmUuid = getAlarmUuid(id);
+  const alarm = alarms.find(({ uuid }) => uuid === alarmUuid);
   if (alarm) await removeNativeAlarm(nativeModule, alarm);
 }
 

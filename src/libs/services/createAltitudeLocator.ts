@@ -1,11 +1,8 @@
 import { Location, LocationAccuracy, LocationProfile, type Position } from 'expo-location/next';
 
-import {
-  type AltitudeLocator,
-  type LocationResult,
-  MAX_ALTITUDE_M,
-  MIN_ALTITUDE_M,
-} from '../../types/altitude';
+import type { AltitudeLocator, LocationResult } from '../../types/altitude';
+import { isSupportedAltitude } from '../../utils/isSupportedAltitude';
+import { roundToStep } from '../../utils/math';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time';
 
 const LOCATION_TIMEOUT_MS = 15 * SECOND_MS;
@@ -21,8 +18,8 @@ function readAltitude({ mslAltitude, altitude, verticalAccuracy }: Position): Lo
     return { status: 'failed', reason: 'noAltitude' };
   }
   // `|| 0` replaces negative zero, which would be displayed with a minus sign.
-  const altitudeM = Math.round(measuredM / ALTITUDE_STEP_M) * ALTITUDE_STEP_M || 0;
-  if (altitudeM < MIN_ALTITUDE_M || altitudeM > MAX_ALTITUDE_M) {
+  const altitudeM = roundToStep(measuredM, ALTITUDE_STEP_M) || 0;
+  if (!isSupportedAltitude(altitudeM)) {
     return { status: 'failed', reason: 'outOfRange' };
   }
   return { status: 'found', fix: { altitudeM, accuracyM: verticalAccuracy } };

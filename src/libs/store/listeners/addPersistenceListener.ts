@@ -1,10 +1,10 @@
+import { createChangePredicate } from './createChangePredicate';
 import { STORED_SLICE_NAMES } from '../../../types/storedState';
 import type { StoredSliceName } from '../../../types/storedState';
 import { createSerialTask } from '../../../utils/createSerialTask';
-import { appLaunched } from '../actions';
 import { encodeSlice, getStorageKey } from '../persistence/storageFormat';
 import { noticeRaised } from '../slices/noticeSlice';
-import type { ListenerContext } from '../storeTypes';
+import type { ListenerContext, RootState } from '../storeTypes';
 
 const RETRY_DELAY_MS = 5000;
 
@@ -36,9 +36,9 @@ export function addPersistenceListener(
   });
 
   startListening({
-    predicate: (action, state, previousState) =>
-      appLaunched.match(action) ||
-      STORED_SLICE_NAMES.some((name) => state[name] !== previousState[name]),
+    predicate: createChangePredicate(
+      ...STORED_SLICE_NAMES.map((name) => (state: RootState) => state[name]),
+    ),
     async effect(_action, listener) {
       listener.cancelActiveListeners();
       const hadWriteFailed = hasWriteFailed;
